@@ -1,0 +1,31 @@
+/** Every colour in Vestry. The Tailwind theme, the mails and the printouts are made from these. */
+export const PALETTE = {
+  light: {
+    page: '#ffffff',
+    card: '#f8fafc',
+    line: '#e2e8f0',
+    edge: '#64748b',
+    ink: '#0f172a',
+    muted: '#475569',
+    fill: '#2563eb',
+    onfill: '#ffffff',
+    accent: '#2563eb',
+    tint: '#eff6ff',
+    overdue: '#dc2626',
+    done: '#15803d',
+  },
+  dark: {
+    page: '#0a0a0a',
+    card: '#111111',
+    line: '#1e293b',
+    edge: '#64748b',
+    ink: '#ffffff',
+    muted: '#94a3b8',
+    fill: '#2563eb',
+    onfill: '#ffffff',
+    accent: '#60a5fa',
+    tint: '#111c33',
+    overdue: '#f87171',
+    done: '#22c55e',
+  },
+};
