@@ -1,4 +1,5 @@
 import escape from 'lodash/escape.js';
+import { PALETTE } from './palette.js';
 
 /**
  * The one renderer for every mail and printout. A letter is plain data, and all of it is text:
@@ -13,15 +14,7 @@ import escape from 'lodash/escape.js';
  *   footnote         small print
  */
 
-const COLOURS = {
-  page: '#ffffff',
-  line: '#e2e8f0',
-  ink: '#0f172a',
-  muted: '#475569',
-  accent: '#2563eb',
-  tint: '#eff6ff',
-};
-const { page, line, ink, muted, accent, tint } = COLOURS;
+const { page, line, ink, muted, accent, tint } = PALETTE.light;
 
 const FONT = "'Space Grotesk',-apple-system,'Segoe UI',Roboto,Helvetica,Arial,sans-serif";
 const CAPITALS = 'font-size:12px;font-weight:700;letter-spacing:2px;text-transform:uppercase';

@@ -1,0 +1,17 @@
+import { hash, randomBytes } from 'node:crypto';
+
+/** Gives the secret of a new feed, which replaces any before it. Only its hash is kept. */
+export function startFeed({ db }, userId) {
+  const secret = randomBytes(32).toString('base64url');
+  db.run('REPLACE INTO calendarFeeds VALUES (?, ?)', userId, hash('sha256', secret));
+  return secret;
+}
+
+export const endFeed = ({ db }, userId) =>
+  db.run('DELETE FROM calendarFeeds WHERE userId = ?', userId);
+
+export const hasFeed = ({ db }, userId) =>
+  Boolean(db.value('SELECT 1 FROM calendarFeeds WHERE userId = ?', userId));
+
+export const findFeedOwnerId = ({ db }, secret) =>
+  db.value('SELECT userId FROM calendarFeeds WHERE secretHash = ?', hash('sha256', secret));

@@ -1,0 +1,8 @@
+import { getCalendars } from 'expo-localization';
+
+const [{ uses24hourClock, firstWeekday }] = getCalendars();
+
+export const USES_24_HOURS = Boolean(uses24hourClock);
+/** 0 is Sunday. */
+export const FIRST_WEEKDAY = (firstWeekday ?? 1) - 1;
+export const deviceTimeZone = () => getCalendars()[0].timeZone;

@@ -1,0 +1,2 @@
+/** A phone takes a new release from its store. */
+export function watchForRelease() {}
