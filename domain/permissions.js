@@ -1,8 +1,8 @@
 /**
- * Who may do what. The server enforces this table, and the app reads it to choose which controls
- * to show. A person's standing is `{ organiser, participant, assignee }`, each true or false.
+ * Maps each permission to the roles that grant it. The server enforces this table, and the app
+ * reads it to choose which controls to render.
  */
-const RULES = {
+const ROLES_BY_PERMISSION = {
   readMeeting: ['participant'],
   tickAgenda: ['participant'],
   writeNote: ['participant'],
@@ -14,10 +14,12 @@ const RULES = {
   setActionStatus: ['organiser', 'assignee'],
 };
 
-export const may = (standing, deed) => RULES[deed].some((role) => standing[role]);
+/** `roles` is `{ organiser, participant, assignee }`, each a boolean. */
+export const hasPermission = (roles, permission) =>
+  ROLES_BY_PERMISSION[permission].some((role) => roles[role]);
 
-/** A person's standing in a Meeting as the API returns it, and towards one of its action items. */
-export const standingIn = (meeting, userId, actionItem) => ({
+/** Returns the roles of `userId` in an API Meeting and, optionally, one of its action items. */
+export const getRoles = (meeting, userId, actionItem) => ({
   organiser: meeting.organiserId === userId,
   participant: meeting.participants.some(({ id }) => id === userId),
   assignee: actionItem?.assignee.id === userId,

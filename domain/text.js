@@ -1,7 +1,7 @@
 import { LIMITS } from './limits.js';
 
-/** Each text that people type, declared once for the forms and the server. */
-export const TEXTS = {
+/** Validation rules for each text field, shared by the forms and the server. */
+export const TEXT_RULES = {
   meetingTitle: { label: 'Title', max: 120 },
   location: { label: 'Location', max: 200, optional: true },
   agendaItem: { label: 'Agenda item title', max: 200 },
@@ -13,8 +13,8 @@ export const TEXTS = {
   note: { label: 'Note', max: LIMITS.noteLength, optional: true, verbatim: true },
 };
 
-/** The text as it is stored: trimmed, and with a pasted line break or tab turned into a space. */
-export function tidyText(rule, text) {
+/** Returns `text` as it is stored: trimmed and, unless `rule.multiline`, on a single line. */
+export function normalizeText(rule, text) {
   if (rule.verbatim) return text;
   if (rule.multiline) return text.replace(/\r\n?/g, '\n').trim();
   return text
@@ -24,18 +24,19 @@ export function tidyText(rule, text) {
     .join(' ');
 }
 
-/** A message fit to show beside the field, or null when the text is fine. */
-export function findTextProblem(rule, text) {
-  const tidy = tidyText(rule, text);
-  if (!tidy && !rule.optional) return `${rule.label} is needed`;
-  if (tidy.length <= rule.max) return null;
+/** Returns a user-facing validation message, or null if `text` satisfies `rule`. */
+export function getTextError(rule, text) {
+  const normalized = normalizeText(rule, text);
+  if (!normalized && !rule.optional) return `${rule.label} is needed`;
+  if (normalized.length <= rule.max) return null;
 
-  // An emoji is two UTF-16 units, but one character to the person who typed it.
-  const excess = [...tidy].length - rule.max;
-  if (excess <= 0) return null;
-  const [most, over] = [rule.max, excess].map((count) => count.toLocaleString('en'));
-  return `${rule.label} can have at most ${most} characters, and has ${over} too many`;
+  // Count code points, so that a surrogate pair (an emoji) is one character.
+  const excessCount = [...normalized].length - rule.max;
+  if (excessCount <= 0) return null;
+  const [max, excess] = [rule.max, excessCount].map((count) => count.toLocaleString('en'));
+  return `${rule.label} can have at most ${max} characters, and has ${excess} too many`;
 }
 
-/** "1 item", "2 items". */
-export const counted = (count, one, many = `${one}s`) => `${count} ${count === 1 ? one : many}`;
+/** Returns "1 item" or "2 items". */
+export const formatCount = (count, singular, plural = `${singular}s`) =>
+  `${count} ${count === 1 ? singular : plural}`;

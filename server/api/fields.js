@@ -2,7 +2,7 @@
 import { z } from 'zod';
 import { parseAddresses } from '../../domain/addresses.js';
 import { LIMITS } from '../../domain/limits.js';
-import { findTextProblem, tidyText } from '../../domain/text.js';
+import { getTextError, normalizeText } from '../../domain/text.js';
 import { badInput, unreadable } from './errors.js';
 
 /** Room for a pasted name around the longest address. */
@@ -24,10 +24,10 @@ export const string = (label) => z.string(expecting(label, 'text'));
 /** Typed text, by one of the rules in domain/text.js. */
 export const text = (rule) =>
   string(rule.label).transform((typed, context) => {
-    const problem = findTextProblem(rule, typed);
+    const problem = getTextError(rule, typed);
     if (problem) context.addIssue(problem);
     // SQLite cannot hold half an emoji, and what is compared must be what is stored.
-    return tidyText(rule, typed).toWellFormed();
+    return normalizeText(rule, typed).toWellFormed();
   });
 
 /** The id of something that exists. Whether it does is for the handler to find. */
