@@ -5,7 +5,7 @@ import { createInterface } from 'node:readline';
 import { PassThrough } from 'node:stream';
 import concurrently from 'concurrently';
 import { createGateway } from './gateway.js';
-import { APP_PORT, freePort, SERVER_PORT } from './ports.js';
+import { APP_PORT, findFreePort, SERVER_PORT } from './ports.js';
 import { PEOPLE } from './sample/people.js';
 
 const network = Object.values(networkInterfaces())
@@ -31,13 +31,13 @@ ${logins.join('\n')}
 `;
 
 for (const port of [APP_PORT, SERVER_PORT]) {
-  await freePort(port).catch(() => {
+  await findFreePort(port).catch(() => {
     console.error(`Port ${port} is in use. Stop the program that holds it, and try again.`);
     process.exit(1);
   });
 }
 
-const bundlerPort = await freePort();
+const bundlerPort = await findFreePort();
 const gateway = createGateway({
   serverUrl: `http://127.0.0.1:${SERVER_PORT}`,
   bundlerUrl: `http://127.0.0.1:${bundlerPort}`,

@@ -1,41 +1,48 @@
-/** A meeting's Detail as a letter. Each field is picked by name, so its note cannot get in. */
+/** Builds documents from an API Detail. Fields are selected by name, which excludes the note. */
 
-const DUE_DATE = new Intl.DateTimeFormat('en-GB', {
+const DUE_DATE_FORMAT = new Intl.DateTimeFormat('en-GB', {
   day: 'numeric',
   month: 'long',
   year: 'numeric',
   timeZone: 'UTC',
 });
 
-/** A due date is a calendar date, so it is both read and written in UTC. */
-export const dueText = (dueDate) =>
-  dueDate ? `Due ${DUE_DATE.format(new Date(`${dueDate}T00:00:00Z`))}` : 'No due date';
+/** `dueDate` is a calendar date with no zone, so it is both parsed and formatted in UTC. */
+export const formatDueDate = (dueDate) =>
+  dueDate ? `Due ${DUE_DATE_FORMAT.format(new Date(`${dueDate}T00:00:00Z`))}` : 'No due date';
 
-export const nameOf = (person) => person.displayName || person.email || 'A colleague';
+export const getDisplayName = (person) => person.displayName || person.email || 'A colleague';
 
-const joined = (parts, separator) => parts.filter(Boolean).join(separator);
+const joinNonEmpty = (parts, separator) => parts.filter(Boolean).join(separator);
 
-const agendaLine = ({ title, done, outcome, carriedTo }) => ({
+const buildAgendaLine = ({ title, done, outcome, carriedTo }) => ({
   text: title,
-  detail: joined([outcome && `Outcome: ${outcome}`, carriedTo && 'Carried over'], '\n'),
+  detail: joinNonEmpty([outcome && `Outcome: ${outcome}`, carriedTo && 'Carried over'], '\n'),
   ticked: done,
 });
 
-function actionLine({ title, assignee, formerParticipant, dueDate, status }, participants) {
-  // Someone who has not given a name yet is known by the address that only the participant has.
+function buildActionLine({ title, assignee, formerParticipant, dueDate, status }, participants) {
+  // `assignee` has no email, which is the fallback for an empty displayName.
   const person = participants.find(({ id }) => id === assignee.id) ?? assignee;
-  const who = joined([nameOf(person), formerParticipant && '(former participant)'], ' ');
-  return { text: title, detail: `${who} · ${dueText(dueDate)}`, ticked: status === 'done' };
+  const assigneeText = joinNonEmpty(
+    [getDisplayName(person), formerParticipant && '(former participant)'],
+    ' ',
+  );
+  return {
+    text: title,
+    detail: `${assigneeText} · ${formatDueDate(dueDate)}`,
+    ticked: status === 'done',
+  };
 }
 
-function meetingLetter(eyebrow, detail, agendaSections) {
+function buildMeetingDocument(eyebrow, detail, agendaSections) {
   const { title, whenText, location, actionItems, earlierActionItems } = detail;
   const { participants } = detail.meeting;
-  const actionLines = (items) => items.map((item) => actionLine(item, participants));
+  const buildActionLines = (items) => items.map((item) => buildActionLine(item, participants));
   const sections = [
-    ...agendaSections.map(({ heading, items }) => ({ heading, lines: items.map(agendaLine) })),
-    { heading: 'Action items', lines: actionLines(actionItems) },
-    { heading: 'Still open from earlier meetings', lines: actionLines(earlierActionItems) },
+    ...agendaSections.map(({ heading, items }) => ({ heading, lines: items.map(buildAgendaLine) })),
+    { heading: 'Action items', lines: buildActionLines(actionItems) },
+    { heading: 'Still open from earlier meetings', lines: buildActionLines(earlierActionItems) },
   ].filter(({ lines }) => lines.length > 0);
 
   return {
@@ -43,8 +50,8 @@ function meetingLetter(eyebrow, detail, agendaSections) {
     eyebrow,
     title,
     paragraphs: [
-      joined([whenText, location], ' · '),
-      `Participants: ${participants.map(nameOf).join(', ')}`,
+      joinNonEmpty([whenText, location], ' · '),
+      `Participants: ${participants.map(getDisplayName).join(', ')}`,
       detail.cancelled && 'This meeting is cancelled.',
       sections.length === 0 && 'This meeting has no agenda or action items.',
     ].filter(Boolean),
@@ -52,11 +59,11 @@ function meetingLetter(eyebrow, detail, agendaSections) {
   };
 }
 
-export const agendaLetter = (detail) =>
-  meetingLetter('Agenda', detail, [{ heading: 'To cover', items: detail.agenda }]);
+export const buildAgendaDocument = (detail) =>
+  buildMeetingDocument('Agenda', detail, [{ heading: 'To cover', items: detail.agenda }]);
 
-export const recapLetter = (detail) =>
-  meetingLetter('Recap', detail, [
+export const buildRecapDocument = (detail) =>
+  buildMeetingDocument('Recap', detail, [
     { heading: 'Covered', items: detail.agenda.filter(({ done }) => done) },
     { heading: 'Not covered', items: detail.agenda.filter(({ done }) => !done) },
   ]);

@@ -4,41 +4,60 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
-import { freePort } from '../../dev/ports.js';
+import { findFreePort } from '../../dev/ports.js';
 
-const ROOT = fileURLToPath(new URL('../..', import.meta.url));
-
+export const PROJECT_ROOT = fileURLToPath(new URL('../..', import.meta.url));
 export const ADMIN_EMAIL = 'admin@stmarks.example';
 export const STAFF_DOMAIN = 'stmarks.example';
 
-/** Runs one of the project's scripts in a Node process that sees only the environment given. */
-export function runScript(script, { cwd, env }) {
-  const child = spawn(process.execPath, [path.join(ROOT, script)], { cwd, env });
+/**
+ * Spawns `script`, a path relative to the project root, with `env` as its whole environment.
+ * `exited` resolves to `{ code, output }`, where `output` is stdout and stderr combined.
+ */
+export function spawnScript(script, { cwd, env }) {
+  const child = spawn(process.execPath, [path.join(PROJECT_ROOT, script)], { cwd, env });
   const run = { child, output: '' };
   for (const stream of [child.stdout, child.stderr]) {
     stream.setEncoding('utf8').on('data', (text) => (run.output += text));
   }
-  run.ended = once(child, 'close').then(([code]) => ({ code, output: run.output }));
+  run.exited = once(child, 'close').then(([code]) => ({ code, output: run.output }));
   return run;
 }
 
-const untilListening = (run) =>
+/** Resolves once a spawned script has printed `text` to stdout, and rejects if it exits first. */
+export const waitForOutput = (run, text) =>
   new Promise((resolve, reject) => {
-    run.child.stdout.on('data', function check() {
-      if (!run.output.includes('"msg":"listening"')) return;
-      run.child.stdout.off('data', check);
+    run.child.stdout.on('data', function checkOutput() {
+      if (!run.output.includes(text)) return;
+      run.child.stdout.off('data', checkOutput);
       resolve();
     });
-    run.ended.then(({ output }) => reject(new Error(`The server did not start:\n${output}`)));
+    run.exited.then(({ code, output }) => {
+      reject(new Error(`Process exited with code ${code} before printing ${text}:\n${output}`));
+    });
   });
 
+/** Returns `request(method, route, body)`, which resolves to the JSON body or rejects unless 2xx. */
+export const createApiClient = (url, token) => async (method, route, body) => {
+  const response = await fetch(`${url}/api${route}`, {
+    method,
+    headers: {
+      'Content-Type': 'application/json',
+      ...(token && { Authorization: `Bearer ${token}` }),
+    },
+    body: body && JSON.stringify(body),
+  });
+  if (response.ok) return response.json();
+  throw new Error(`${method} ${route} returned ${response.status} ${await response.text()}`);
+};
+
 /**
- * The production server in its own process, on a free port with a new database, mailing to `smtp`.
- * Anyone at STAFF_DOMAIN may sign in. It keeps its port and its data when it is started again.
+ * Starts the production server in a child process, on a free port with a new database, sending
+ * mail to `smtp`. Any address at STAFF_DOMAIN may sign in. A restart keeps the port and the data.
  */
-export async function startServerProcess({ smtp, env: overrides = {} }) {
-  const folder = mkdtempSync(path.join(tmpdir(), 'vestry-'));
-  const port = await freePort();
+export async function startServerProcess({ smtp, env: envOverrides = {} }) {
+  const directory = mkdtempSync(path.join(tmpdir(), 'vestry-'));
+  const port = await findFreePort();
   const url = `http://127.0.0.1:${port}`;
   const env = {
     PUBLIC_URL: url,
@@ -48,46 +67,35 @@ export async function startServerProcess({ smtp, env: overrides = {} }) {
     ADMIN_EMAILS: ADMIN_EMAIL,
     STAFF_DOMAINS: STAFF_DOMAIN,
     CHURCH_NAME: 'St Mark’s',
-    DATABASE_FILE: path.join(folder, 'data', 'vestry.db'),
-    ...overrides,
+    DATABASE_FILE: path.join(directory, 'data', 'vestry.db'),
+    ...envOverrides,
   };
   const runs = [];
 
   async function start() {
-    runs.push(runScript('server/main.js', { cwd: folder, env }));
-    await untilListening(runs.at(-1));
+    runs.push(spawnScript('server/main.js', { cwd: directory, env }));
+    await waitForOutput(runs.at(-1), '"msg":"listening"');
   }
 
-  function end(signal) {
+  function sendSignal(signal) {
     runs.at(-1).child.kill(signal);
-    return runs.at(-1).ended;
+    return runs.at(-1).exited;
   }
 
   async function close() {
-    await end('SIGKILL');
-    rmSync(folder, { recursive: true, force: true });
+    await sendSignal('SIGKILL');
+    rmSync(directory, { recursive: true, force: true });
   }
 
-  const caller = (token) => async (method, route, body) => {
-    const response = await fetch(`${url}/api${route}`, {
-      method,
-      headers: {
-        'Content-Type': 'application/json',
-        ...(token && { Authorization: `Bearer ${token}` }),
-      },
-      body: body && JSON.stringify(body),
-    });
-    if (response.ok) return response.json();
-    throw new Error(`${method} ${route} answered ${response.status} ${await response.text()}`);
-  };
-
-  /** Signs in by mailed code. `call(method, route, body)` gives the reply, and throws on a refusal. */
+  /** Signs in by mailed code and returns `{ token, user, request }`. */
   async function signIn(email, displayName) {
-    await caller()('POST', '/auth/code', { email });
-    const code = await smtp.nextCode(email);
-    const { token, user } = await caller()('POST', '/auth/session', { email, code });
-    const call = caller(token);
-    return { token, call, user: displayName ? await call('PATCH', '/me', { displayName }) : user };
+    const requestAnonymously = createApiClient(url);
+    await requestAnonymously('POST', '/auth/code', { email });
+    const code = await smtp.waitForCode(email);
+    const session = await requestAnonymously('POST', '/auth/session', { email, code });
+    const request = createApiClient(url, session.token);
+    const user = displayName ? await request('PATCH', '/me', { displayName }) : session.user;
+    return { token: session.token, user, request };
   }
 
   await start().catch(async (error) => {
@@ -97,15 +105,15 @@ export async function startServerProcess({ smtp, env: overrides = {} }) {
   return {
     url,
     env,
-    folder,
+    directory,
     signIn,
     start,
-    /** `stop` is SIGTERM and `kill` is kill -9. Both give `{ code, output }` once it has gone. */
-    stop: () => end('SIGTERM'),
-    kill: () => end('SIGKILL'),
-    restart: () => end('SIGTERM').then(start),
-    output: () => runs.map((run) => run.output).join(''),
-    /** Ends the process and deletes its data. */
+    /** `stop` sends SIGTERM and `kill` SIGKILL. Both resolve to `{ code, output }` on exit. */
+    stop: () => sendSignal('SIGTERM'),
+    kill: () => sendSignal('SIGKILL'),
+    restart: () => sendSignal('SIGTERM').then(start),
+    getOutput: () => runs.map((run) => run.output).join(''),
+    /** Kills the process and deletes its data. */
     close,
   };
 }

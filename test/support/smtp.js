@@ -2,70 +2,69 @@ import { EventEmitter, once } from 'node:events';
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 
-const PATIENCE_MS = 20_000;
+const MAIL_TIMEOUT_MS = 20_000;
 
-export const codeIn = (mail) => /^\d{8}$/m.exec(mail.text)?.[0];
+export const findSignInCode = (mail) => /^\d{8}$/m.exec(mail.text)?.[0];
 
 /**
- * A real SMTP listener on loopback. Each mail that it accepts is parsed into
- * `{ to, from, subject, text, html, raw }`. `options` go to smtp-server.
+ * Starts a real SMTP server on loopback. Each accepted mail is parsed into
+ * `{ to, from, subject, text, html, raw }`. `options` are passed to smtp-server.
  */
-export async function startSmtp(options = {}) {
+export async function startSmtpServer(options = {}) {
   const mails = [];
-  const taken = new Set();
-  const refusals = new Map();
-  const attempts = [];
-  const arrivals = new EventEmitter().setMaxListeners(0);
-  let listener = null;
+  const consumedMails = new Set();
+  const errorsByRecipient = new Map();
+  const attemptedRecipients = [];
+  const emitter = new EventEmitter().setMaxListeners(0);
+  let server = null;
   let port = 0;
 
-  function onRcptTo({ address }, session, answer) {
-    attempts.push(address);
-    answer(refusals.get(address));
+  function checkRecipient({ address }, session, callback) {
+    attemptedRecipients.push(address);
+    callback(errorsByRecipient.get(address));
   }
 
-  async function receive(stream, { envelope }) {
+  async function receiveMail(stream, { envelope }) {
     const raw = Buffer.concat(await stream.toArray()).toString();
     const { from, subject, text, html } = await simpleParser(raw);
     for (const { address } of envelope.rcptTo) {
       mails.push({ to: address, from: from.value[0], subject, text, html, raw });
     }
-    arrivals.emit('mail');
+    emitter.emit('mail');
   }
 
   async function start() {
-    listener = new SMTPServer({
+    server = new SMTPServer({
       authOptional: true,
       disableReverseLookup: true,
       disabledCommands: ['STARTTLS'],
       closeTimeout: 1,
-      onRcptTo,
-      onData: (stream, session, answer) => receive(stream, session).then(() => answer(), answer),
+      onRcptTo: checkRecipient,
+      onData: (stream, session, callback) => receiveMail(stream, session).then(callback, callback),
       ...options,
     });
-    // Tests kill senders in the middle of a mail, which the listener reports as an error.
-    listener.on('error', () => {});
-    await once(listener.listen(port, '127.0.0.1'), 'listening');
-    port = listener.server.address().port;
+    // Tests kill the sending process mid-message, which smtp-server emits as an error.
+    server.on('error', () => {});
+    await once(server.listen(port, '127.0.0.1'), 'listening');
+    port = server.server.address().port;
   }
 
   async function stop() {
-    if (listener) await new Promise((resolve) => listener.close(resolve));
-    listener = null;
+    if (server) await new Promise((resolve) => server.close(resolve));
+    server = null;
   }
 
-  async function nextMail(to, matches = () => true) {
-    const signal = AbortSignal.timeout(PATIENCE_MS);
-    for (;;) {
-      const mail = mails.find((each) => each.to === to && !taken.has(each) && matches(each));
-      if (mail) {
-        taken.add(mail);
-        return mail;
-      }
-      await once(arrivals, 'mail', { signal }).catch(() => {
-        throw new Error(`No such mail reached ${to}`);
+  async function waitForMail(to, predicate = () => true) {
+    const signal = AbortSignal.timeout(MAIL_TIMEOUT_MS);
+    const isMatch = (mail) => mail.to === to && !consumedMails.has(mail) && predicate(mail);
+    while (!mails.some(isMatch)) {
+      await once(emitter, 'mail', { signal }).catch(() => {
+        throw new Error(`No matching mail to ${to} within ${MAIL_TIMEOUT_MS} ms`);
       });
     }
+    const mail = mails.find(isMatch);
+    consumedMails.add(mail);
+    return mail;
   }
 
   await start();
@@ -74,17 +73,17 @@ export async function startSmtp(options = {}) {
     port,
     /** Every accepted mail, oldest first. */
     mails,
-    /** The recipient of every try, accepted or refused. */
-    attempts,
-    /** Waits for the oldest matching mail to an address that no earlier call has returned. */
-    nextMail,
-    nextCode: async (to) => codeIn(await nextMail(to, codeIn)),
-    /** Refuses an address from now on: for good with a 5xx code, for the moment with a 4xx. */
-    refuse(address, responseCode = 550, message = 'No such mailbox') {
-      refusals.set(address, Object.assign(new Error(message), { responseCode }));
+    /** The address of every RCPT TO command, accepted or rejected. */
+    attemptedRecipients,
+    /** Resolves to the oldest matching mail to `to` that no earlier call has returned. */
+    waitForMail,
+    waitForCode: async (to) => findSignInCode(await waitForMail(to, findSignInCode)),
+    /** A 5xx `responseCode` is a permanent failure, and a 4xx a transient one. */
+    rejectRecipient(address, responseCode = 550, message = 'No such mailbox') {
+      errorsByRecipient.set(address, Object.assign(new Error(message), { responseCode }));
     },
-    accept: (address) => refusals.delete(address),
-    /** `stop` is an outage as well as the end; `start` comes back on the same port. */
+    acceptRecipient: (address) => errorsByRecipient.delete(address),
+    /** `start` after `stop` listens on the same port, which simulates an outage. */
     start,
     stop,
   };

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { letterHtml, letterText } from '../../domain/letter.js';
-import { agendaLetter, recapLetter } from '../../domain/recap.js';
+import { renderDocumentHtml, renderDocumentText } from '../../domain/document.js';
+import { buildAgendaDocument, buildRecapDocument } from '../../domain/recap.js';
 
 const ruth = { id: 'ruth', displayName: 'Ruth Adeyemi', email: 'ruth@example.org' };
 const newcomer = { id: 'new', displayName: '', email: 'new@example.org' };
@@ -32,7 +32,7 @@ const detail = {
 
 test('a recap says what was covered, decided and left, and who does what by when', () => {
   assert.equal(
-    letterText(recapLetter(detail)),
+    renderDocumentText(buildRecapDocument(detail)),
     `RECAP
 Staff meeting
 
@@ -60,27 +60,35 @@ STILL OPEN FROM EARLIER MEETINGS
   );
 });
 
-test('neither a recap nor an agenda holds the note', () => {
-  assert.doesNotMatch(JSON.stringify([recapLetter(detail), agendaLetter(detail)]), /pastoral/);
+test('neither a recap nor an agenda contains the note', () => {
+  assert.doesNotMatch(
+    JSON.stringify([buildRecapDocument(detail), buildAgendaDocument(detail)]),
+    /pastoral/,
+  );
 });
 
-test('a meeting with nothing in it says so', () => {
-  const letter = agendaLetter({ ...detail, agenda: [], actionItems: [], earlierActionItems: [] });
-  assert.match(letterText(letter), /This meeting has no agenda or action items\./);
+test('an empty meeting renders an empty-state paragraph', () => {
+  const document = buildAgendaDocument({
+    ...detail,
+    agenda: [],
+    actionItems: [],
+    earlierActionItems: [],
+  });
+  assert.match(renderDocumentText(document), /This meeting has no agenda or action items\./);
 });
 
-test('M1: markup stays text in every part of a mail or printout', () => {
-  const typed = '"><b>Q&A</b>';
-  const html = letterHtml({
-    subject: typed,
-    masthead: { name: typed, iconUrl: typed },
-    eyebrow: typed,
-    title: typed,
-    paragraphs: [typed],
-    code: typed,
-    sections: [{ heading: typed, lines: [{ text: typed, detail: typed }] }],
-    link: { label: typed, url: typed },
-    footnote: typed,
+test('M1: markup is escaped in every field of a mail or printout', () => {
+  const input = '"><b>Q&A</b>';
+  const html = renderDocumentHtml({
+    subject: input,
+    header: { name: input, iconUrl: input },
+    eyebrow: input,
+    title: input,
+    paragraphs: [input],
+    code: input,
+    sections: [{ heading: input, lines: [{ text: input, detail: input }] }],
+    link: { label: input, url: input },
+    footnote: input,
   });
   assert.doesNotMatch(html, /<b>/);
   assert.equal(html.split('&quot;&gt;&lt;b&gt;Q&amp;A&lt;/b&gt;').length - 1, 13);
