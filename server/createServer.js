@@ -4,10 +4,10 @@ import express from 'express';
 import { apiRouter } from './api/apiRouter.js';
 import { createApi } from './api/createApi.js';
 import { createEvents } from './events.js';
-import { logRequests } from './log.js';
+import { createRequestLogger } from './log.js';
 import { codeMail } from './mail/codeMail.js';
 import { routes } from './routes.js';
-import { securityHeaders } from './web/securityHeaders.js';
+import { createSecurityHeaders } from './web/securityHeaders.js';
 import { serveWebApp } from './web/webApp.js';
 
 /** `admits(call, email)`, if given, replaces the rule for which new addresses may sign in. */
@@ -24,7 +24,7 @@ export function createServer({ db, mailer, clock, settings, log, admits }) {
   const app = express()
     .set('trust proxy', settings.trustProxy)
     .set('etag', false)
-    .use(logRequests(log), securityHeaders(settings))
+    .use(createRequestLogger(log), createSecurityHeaders(settings))
     .use('/api', apiRouter({ api, routes, log }))
     .use(serveWebApp(settings.webRoot));
   const httpServer = http.createServer(app);

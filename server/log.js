@@ -1,39 +1,39 @@
 import pino from 'pino';
 import pinoHttp from 'pino-http';
 
-/** Libraries hang what they were working on, such as a request's body, on their errors. */
-const describeError = ({ name, code, message, stack }) => ({ name, code, message, stack });
+/** Selects fields by name, because libraries attach data such as the request body to errors. */
+const serializeError = ({ name, code, message, stack }) => ({ name, code, message, stack });
 
-/** One JSON object a line, on standard output unless another `destination` is given. */
+/** Writes JSON lines to `destination`, which defaults to stdout. */
 export const createLog = (destination) =>
   pino(
     {
       base: null,
       timestamp: pino.stdTimeFunctions.isoTime,
       formatters: { level: (level) => ({ level }) },
-      serializers: { err: describeError },
+      serializers: { err: serializeError },
     },
     destination,
   );
 
 /**
- * A request is logged by its route's pattern and never by its address, which can hold search text
- * or a calendar feed's secret. Headers and bodies are left out whole.
+ * Logs the route pattern instead of the URL, which can contain search text or a calendar feed
+ * secret. Headers and bodies are omitted.
  */
-const describeRequest = (request, response, { responseTime }) => ({
+const serializeRequest = (request, response, { responseTime }) => ({
   method: request.method,
   route: request.route?.path ?? null,
   status: response.statusCode,
   ms: responseTime,
 });
 
-export const logRequests = (log) =>
+export const createRequestLogger = (log) =>
   pinoHttp({
     logger: log,
-    serializers: { req: () => undefined, err: describeError },
+    serializers: { req: () => undefined, err: serializeError },
     wrapSerializers: false,
     customLogLevel: (request, response) => (response.statusCode >= 500 ? 'error' : 'info'),
-    customSuccessObject: describeRequest,
+    customSuccessObject: serializeRequest,
     customErrorObject: (request, response, error, timing) =>
-      describeRequest(request, response, timing),
+      serializeRequest(request, response, timing),
   });

@@ -1,54 +1,55 @@
 /** `npm start`: the production server. */
 import { once } from 'node:events';
-import { makeBackup } from './backups/backupFiles.js';
+import { createBackup } from './backups/backupFiles.js';
 import { createServer } from './createServer.js';
 import { openDatabase } from './db/open.js';
 import { createLog } from './log.js';
 import { createSmtpMailer } from './mail/smtpMailer.js';
 import { loadEnvironment, readSettings } from './settings.js';
 
-/** Some settings prove wrong only in use. The error then names them, as `readSettings` does. */
-async function blaming(names, step) {
+/** Appends `settingNames` to an error from `action`, for settings that can only fail in use. */
+async function annotateError(settingNames, action) {
   try {
-    return await step();
+    return await action();
   } catch (error) {
-    throw new Error(`${error.message} (see ${names})`, { cause: error });
+    throw new Error(`${error.message} (see ${settingNames})`, { cause: error });
   }
 }
 
-async function start() {
+async function startServer(log) {
   const settings = readSettings(loadEnvironment());
   const { databaseFile, backupDir, host, port } = settings;
-  const log = createLog();
   const clock = { now: Date.now };
 
-  function beforeMigrating(outdated) {
-    const file = makeBackup(outdated, { backupDir, kind: 'upgrade', at: clock.now() });
-    log.info({ file }, 'backup made before migrating');
+  function createUpgradeBackup(outdatedDb) {
+    const file = createBackup(outdatedDb, { backupDir, kind: 'upgrade', createdAt: clock.now() });
+    log.info({ file }, 'backup created before migration');
   }
-  const db = await blaming('DATABASE_FILE', () => openDatabase(databaseFile, { beforeMigrating }));
+  const db = await annotateError('DATABASE_FILE', () =>
+    openDatabase(databaseFile, { beforeMigrating: createUpgradeBackup }),
+  );
 
   const server = createServer({ db, mailer: createSmtpMailer(settings), clock, settings, log });
-  await blaming('HOST and PORT', () => once(server.httpServer.listen(port, host), 'listening'));
+  await annotateError('HOST and PORT', () =>
+    once(server.httpServer.listen(port, host), 'listening'),
+  );
   server.startJobs();
-
-  const signalled = new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve));
   log.info({ host, port: server.httpServer.address().port }, 'listening');
-
-  return async function runUntilSignalled() {
-    log.info({ signal: await signalled }, 'stopping');
-    await server.close();
-    db.close();
-    log.info('stopped');
-  };
+  return { server, db };
 }
 
 process.umask(0o077);
+const log = createLog();
+const stopSignal = new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve));
 
-const runUntilSignalled = await start().catch((error) => {
+const { server, db } = await startServer(log).catch((error) => {
   console.error(`Vestry cannot start: ${error.message}`);
   process.exit(1);
 });
-await runUntilSignalled();
-// A mail server that has stopped answering must not keep the process alive.
+
+log.info({ signal: await stopSignal }, 'stopping');
+await server.close();
+db.close();
+log.info('stopped');
+// A socket to an unresponsive SMTP server must not keep the process alive.
 process.exit(0);

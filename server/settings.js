@@ -10,33 +10,34 @@ import { isAddress, parseAddresses } from '../domain/addresses.js';
 const WEB_ROOT = fileURLToPath(new URL('../dist', import.meta.url));
 
 const isLoopback = ({ hostname }) => /^(localhost|127(\.\d+){3}|\[::1\])$/i.test(hostname);
-const endsAtHost = (url) => ['', '/'].includes(url.pathname) && !url.search && !url.hash;
+const isOriginOnly = (url) => ['', '/'].includes(url.pathname) && !url.search && !url.hash;
 
-const text = z.string({ error: 'is missing' });
+const requiredString = z.string({ error: 'is missing' });
 
-/** A setting that `read` turns into its value. A wrong one makes `read` throw or give null. */
-const setting = (expected, read) =>
-  text.transform((value, context) => {
+/** `parseValue` returns the parsed value, and throws or returns null if it is invalid. */
+const defineSetting = (expected, parseValue) =>
+  requiredString.transform((value, context) => {
     try {
-      const result = read(value);
+      const result = parseValue(value);
       if (result !== null) return result;
     } catch {
-      // The library's own message may quote the value, and with it a password.
+      // The thrown message can quote `value`, which can contain a password.
     }
     context.addIssue(`must be ${expected}`);
     return z.NEVER;
   });
 
-function readPublicUrl(value) {
+function parsePublicUrl(value) {
   const url = new URL(value);
-  const safe = url.protocol === 'https:' || (url.protocol === 'http:' && isLoopback(url));
-  return safe && endsAtHost(url) ? url.origin : null;
+  const isSecure = url.protocol === 'https:' || (url.protocol === 'http:' && isLoopback(url));
+  return isSecure && isOriginOnly(url) ? url.origin : null;
 }
 
-/** Nodemailer would take the URL itself, but would let its query string turn TLS off. */
-function readSmtpUrl(value) {
+/** Nodemailer accepts a URL directly, but then a query parameter can disable TLS. */
+function parseSmtpUrl(value) {
   const url = new URL(value);
-  if (!['smtp:', 'smtps:'].includes(url.protocol) || !url.hostname || !endsAtHost(url)) return null;
+  if (!['smtp:', 'smtps:'].includes(url.protocol) || !url.hostname || !isOriginOnly(url))
+    return null;
   const secure = url.protocol === 'smtps:';
   const [user, pass] = [url.username, url.password].map(decodeURIComponent);
   return {
@@ -50,27 +51,28 @@ function readSmtpUrl(value) {
   };
 }
 
-function readPeople(value) {
+function parseAddressList(value) {
   const { people, rejected } = parseAddresses(value);
   return people.length > 0 && rejected.length === 0 ? people : null;
 }
 
-function readSender(value) {
-  const people = readPeople(value);
+function parseSender(value) {
+  const people = parseAddressList(value);
   if (people?.length !== 1) return null;
   return { name: people[0].name || 'Vestry', address: people[0].email };
 }
 
-function readDomains(value) {
-  const words = value.toLowerCase().match(/[^\s,;]+/g) ?? [];
-  const domains = words.map((word) => word.replace(/^@/, ''));
+function parseDomains(value) {
+  const tokens = value.toLowerCase().match(/[^\s,;]+/g) ?? [];
+  const domains = tokens.map((word) => word.replace(/^@/, ''));
   return domains.every((domain) => isAddress(`staff@${domain}`)) ? domains : null;
 }
 
-const readHost = (value) => (isIP(value) ? value : z.hostname().parse(value));
-const readPort = (value) => (/^\d+$/.test(value) && Number(value) < 2 ** 16 ? Number(value) : null);
+const parseHost = (value) => (isIP(value) ? value : z.hostname().parse(value));
+const parsePort = (value) =>
+  /^\d+$/.test(value) && Number(value) < 2 ** 16 ? Number(value) : null;
 
-function readTrustProxy(value) {
+function parseTrustProxy(value) {
   const lower = value.toLowerCase();
   const trust = /^(true|false|\d+)$/.test(lower) ? JSON.parse(lower) : lower;
   express().set('trust proxy', trust);
@@ -78,66 +80,74 @@ function readTrustProxy(value) {
 }
 
 const Environment = z.object({
-  PUBLIC_URL: setting(
+  PUBLIC_URL: defineSetting(
     'an https:// address with no path, such as https://vestry.example.org (http:// is only for localhost)',
-    readPublicUrl,
+    parsePublicUrl,
   ),
-  SMTP_URL: setting(
+  SMTP_URL: defineSetting(
     'like smtps://user:password@mail.example.org:465 or smtp://mail.example.org:587 (in a password, write # as %23, / as %2F, ? as %3F and % as %25)',
-    readSmtpUrl,
+    parseSmtpUrl,
   ),
-  MAIL_FROM: setting('one address, such as Vestry <vestry@example.org>', readSender),
-  ADMIN_EMAILS: setting('one or more email addresses, with commas between them', readPeople),
-  STAFF_DOMAINS: setting('domains such as example.org, split by commas', readDomains).default([]),
-  CHURCH_NAME: text.optional(),
-  HOST: setting('an IP address or a host name, with no port', readHost).default('127.0.0.1'),
-  PORT: setting('a number up to 65535', readPort).default(3000),
-  TRUST_PROXY: setting(
+  MAIL_FROM: defineSetting('one address, such as Vestry <vestry@example.org>', parseSender),
+  ADMIN_EMAILS: defineSetting(
+    'one or more email addresses, with commas between them',
+    parseAddressList,
+  ),
+  STAFF_DOMAINS: defineSetting(
+    'domains such as example.org, split by commas',
+    parseDomains,
+  ).default([]),
+  CHURCH_NAME: requiredString.optional(),
+  HOST: defineSetting('an IP address or a host name, with no port', parseHost).default('127.0.0.1'),
+  PORT: defineSetting('a number up to 65535', parsePort).default(3000),
+  TRUST_PROXY: defineSetting(
     'loopback, false, a number of proxies, or their IP addresses or subnets',
-    readTrustProxy,
+    parseTrustProxy,
   ).default('loopback'),
-  DATABASE_FILE: text.default('data/vestry.db'),
-  BACKUP_DIR: text.optional(),
-  EXPO_PUBLIC_SENTRY_DSN: setting(
+  DATABASE_FILE: requiredString.default('data/vestry.db'),
+  BACKUP_DIR: requiredString.optional(),
+  EXPO_PUBLIC_SENTRY_DSN: defineSetting(
     'a Sentry DSN, such as https://key@sentry.example.org/1',
     (value) => new URL(z.url({ protocol: /^https?$/ }).parse(value)).origin,
   ).optional(),
 });
 
-/** A blank value counts as not set, since that is how a line is left unfilled. */
-const filledIn = (environment) =>
+/** `NAME=` in a .env file is treated as unset. */
+const omitBlankValues = (environment) =>
   Object.fromEntries(
     Object.entries(environment)
       .map(([name, value]) => [name, value?.trim()])
       .filter(([, value]) => value),
   );
 
-function check(schema, environment) {
-  const { data, error } = schema.safeParse(filledIn(environment));
+function parseEnvironment(schema, environment) {
+  const { data, error } = schema.safeParse(omitBlankValues(environment));
   if (!error) return data;
-  const problems = error.issues.map((issue) => `  ${issue.path[0]} ${issue.message}`);
-  throw new Error(['check these settings, in the environment or .env:', ...problems].join('\n'));
+  const messages = error.issues.map((issue) => `  ${issue.path[0]} ${issue.message}`);
+  throw new Error(['check these settings, in the environment or .env:', ...messages].join('\n'));
 }
 
-function storageOf({ DATABASE_FILE, BACKUP_DIR }) {
+function resolveStoragePaths({ DATABASE_FILE, BACKUP_DIR }) {
   const databaseFile = path.resolve(DATABASE_FILE);
   const backupDir = path.resolve(BACKUP_DIR ?? path.join(path.dirname(databaseFile), 'backups'));
   return { databaseFile, backupDir };
 }
 
-/** The process's environment, over the `.env` file of the current folder if it has one. */
+/** Returns the working directory's .env file, if any, overridden by `process.env`. */
 export function loadEnvironment() {
   const fromFile = existsSync('.env') ? parseEnvFile(readFileSync('.env')) : {};
-  return { ...fromFile, ...filledIn(process.env) };
+  return { ...fromFile, ...omitBlankValues(process.env) };
 }
 
-/** Only where the data lives, so that a backup never fails for a setting that it does not use. */
+/** Validates only the storage paths, so that an unrelated setting cannot fail a backup. */
 export const readStorageSettings = (environment) =>
-  storageOf(check(Environment.pick({ DATABASE_FILE: true, BACKUP_DIR: true }), environment));
+  resolveStoragePaths(
+    parseEnvironment(Environment.pick({ DATABASE_FILE: true, BACKUP_DIR: true }), environment),
+  );
 
-/** Every setting, checked. Throws one error that names each missing or wrong one. */
+/** Returns all settings. Throws one error that names each missing or invalid variable. */
 export function readSettings(environment) {
-  const values = check(Environment, environment);
+  const values = parseEnvironment(Environment, environment);
   return {
     publicUrl: values.PUBLIC_URL,
     smtp: values.SMTP_URL,
@@ -150,6 +160,6 @@ export function readSettings(environment) {
     trustProxy: values.TRUST_PROXY,
     crashReportOrigin: values.EXPO_PUBLIC_SENTRY_DSN,
     webRoot: WEB_ROOT,
-    ...storageOf(values),
+    ...resolveStoragePaths(values),
   };
 }

@@ -2,57 +2,57 @@ import fs from 'node:fs';
 import path from 'node:path';
 import Database from 'better-sqlite3';
 
-/** How many of each kind are kept. One made by hand is its maker's to delete. */
-const KEPT = { nightly: 14, upgrade: 14, manual: Infinity };
-const NAME = /^vestry-(?<date>[\d-]{10})T(?<time>[\d.-]{12})Z-(?<kind>[a-z]+)\.db$/;
+/** Number of backups retained, by kind. */
+const RETENTION_COUNTS = { nightly: 14, upgrade: 14, manual: Infinity };
+const FILE_NAME_PATTERN = /^vestry-(?<date>[\d-]{10})T(?<time>[\d.-]{12})Z-(?<kind>[a-z]+)\.db$/;
 
-const fileName = (kind, at) =>
-  `vestry-${new Date(at).toISOString().replaceAll(':', '-')}-${kind}.db`;
+const formatFileName = (kind, createdAt) =>
+  `vestry-${new Date(createdAt).toISOString().replaceAll(':', '-')}-${kind}.db`;
 
-/** The backups in a folder as `{ file, kind, at }`, newest first. */
+/** Returns the backups in `backupDir` as `{ file, kind, createdAt }`, newest first. */
 export function listBackups(backupDir) {
   if (!fs.existsSync(backupDir)) return [];
   return fs
     .readdirSync(backupDir)
-    .map((name) => NAME.exec(name))
+    .map((name) => FILE_NAME_PATTERN.exec(name))
     .filter(Boolean)
     .map(({ input, groups: { date, time, kind } }) => ({
       file: path.join(backupDir, input),
       kind,
-      at: Date.parse(`${date}T${time.replaceAll('-', ':')}Z`),
+      createdAt: Date.parse(`${date}T${time.replaceAll('-', ':')}Z`),
     }))
-    .sort((a, b) => b.at - a.at);
+    .sort((a, b) => b.createdAt - a.createdAt);
 }
 
 function checkIntegrity(file) {
   const copy = new Database(file, { readonly: true });
   try {
-    const verdict = copy.pragma('integrity_check', { simple: true });
-    if (verdict !== 'ok') throw new Error(`The copy failed its integrity check: ${verdict}`);
+    const result = copy.pragma('integrity_check', { simple: true });
+    if (result !== 'ok') throw new Error(`The backup failed its integrity check: ${result}`);
   } finally {
     copy.close();
   }
 }
 
 /**
- * Copies the database as of one instant, whoever is writing to it, and returns the copy's path.
- * A file gets a backup's name only once it is whole and checked, and only then do old ones go.
+ * Writes a consistent snapshot of `db`, also during concurrent writes, and returns its path. The
+ * file is renamed, and expired backups are deleted, only after it passes the integrity check.
  */
-export function makeBackup(db, { backupDir, kind, at }) {
-  const file = path.join(backupDir, fileName(kind, at));
-  const unchecked = `${file}.partial`;
+export function createBackup(db, { backupDir, kind, createdAt }) {
+  const file = path.join(backupDir, formatFileName(kind, createdAt));
+  const temporaryFile = `${file}.partial`;
   fs.mkdirSync(backupDir, { recursive: true, mode: 0o700 });
   try {
-    // SQLite fills an empty file as it finds it, so the copy is private from its first byte.
-    fs.writeFileSync(unchecked, '', { mode: 0o600 });
-    db.prepare('VACUUM INTO ?').run(unchecked);
-    checkIntegrity(unchecked);
-    fs.renameSync(unchecked, file);
+    // VACUUM INTO keeps the mode of an existing empty file.
+    fs.writeFileSync(temporaryFile, '', { mode: 0o600 });
+    db.prepare('VACUUM INTO ?').run(temporaryFile);
+    checkIntegrity(temporaryFile);
+    fs.renameSync(temporaryFile, file);
   } finally {
-    fs.rmSync(unchecked, { force: true });
+    fs.rmSync(temporaryFile, { force: true });
   }
 
-  const ofKind = listBackups(backupDir).filter((backup) => backup.kind === kind);
-  for (const old of ofKind.slice(KEPT[kind])) fs.rmSync(old.file);
+  const sameKindBackups = listBackups(backupDir).filter((backup) => backup.kind === kind);
+  for (const expired of sameKindBackups.slice(RETENTION_COUNTS[kind])) fs.rmSync(expired.file);
   return file;
 }

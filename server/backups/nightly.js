@@ -1,27 +1,27 @@
 import dayjs from 'dayjs';
-import { listBackups, makeBackup } from './backupFiles.js';
+import { createBackup, listBackups } from './backupFiles.js';
 
 const BACKUP_HOUR = 3;
 
-/** The latest 03:00 on the server's own clock. */
-function lastNight(now) {
+/** Returns the latest BACKUP_HOUR at or before `now`, in the server's time zone. */
+function getLastScheduledTime(now) {
   const today = dayjs(now).startOf('day').hour(BACKUP_HOUR);
   return (today.isAfter(now) ? today.subtract(1, 'day') : today).valueOf();
 }
 
-/** The folder itself is the record of what is backed up, so a restore cannot make it lie. */
-export function createNightlyBackup({ db, clock, settings: { backupDir }, log }) {
+/** State is read from `backupDir`, not from the database, so it stays correct after a restore. */
+export function createNightlyBackups({ db, clock, settings: { backupDir }, log }) {
   let lastError = null;
 
   return {
-    /** Called every hour, so that a night that failed or was missed is made up. */
-    runIfDue() {
+    /** Idempotent, so calling it repeatedly retries a failed or missed backup. */
+    createIfDue() {
       const now = clock.now();
       try {
         const latest = listBackups(backupDir).find(({ kind }) => kind === 'nightly');
-        if (!latest || latest.at < lastNight(now)) {
-          const file = makeBackup(db, { backupDir, kind: 'nightly', at: now });
-          log.info({ file }, 'backup made');
+        if (!latest || latest.createdAt < getLastScheduledTime(now)) {
+          const file = createBackup(db, { backupDir, kind: 'nightly', createdAt: now });
+          log.info({ file }, 'backup created');
         }
         lastError = null;
       } catch (error) {
@@ -30,10 +30,10 @@ export function createNightlyBackup({ db, clock, settings: { backupDir }, log })
       }
     },
 
-    status() {
+    getStatus() {
       try {
         const [latest] = listBackups(backupDir);
-        const lastBackupAt = latest ? new Date(latest.at).toISOString() : null;
+        const lastBackupAt = latest ? new Date(latest.createdAt).toISOString() : null;
         return { lastBackupAt, backupError: lastError };
       } catch (error) {
         return { lastBackupAt: null, backupError: error.message };

@@ -1,6 +1,6 @@
-/** The app's own addresses, for mails and the calendar feed. Opening one signs nobody in. */
+/** URLs of app screens, for mails and the calendar feed. None contains a credential. */
 
-export const occurrenceUrl = ({ publicUrl }, occurrenceId) =>
+export const getOccurrenceUrl = ({ publicUrl }, occurrenceId) =>
   `${publicUrl}/meetings/${occurrenceId}`;
 
-export const actionItemsUrl = ({ publicUrl }) => `${publicUrl}/action-items`;
+export const getActionItemsUrl = ({ publicUrl }) => `${publicUrl}/action-items`;

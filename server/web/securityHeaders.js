@@ -4,7 +4,7 @@ const SELF = "'self'";
 const NONE = "'none'";
 
 /** Browsers keep the session token in localStorage, so no script but the app's own may run. */
-export function securityHeaders({ publicUrl, crashReportOrigin }) {
+export function createSecurityHeaders({ publicUrl, crashReportOrigin }) {
   // Older Safari does not count a WebSocket to the page's own host as 'self'.
   const liveOrigin = publicUrl.replace(/^http/, 'ws');
 

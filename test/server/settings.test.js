@@ -11,10 +11,10 @@ const REQUIRED = {
   MAIL_FROM: 'vestry@example.org',
   ADMIN_EMAILS: 'vicar@example.org',
 };
-const read = (changes) => readSettings({ ...REQUIRED, ...changes });
+const readWith = (overrides) => readSettings({ ...REQUIRED, ...overrides });
 
 test('the four required settings are enough, and the rest have safe defaults', () => {
-  const { host, port, trustProxy, staffDomains, churchName, databaseFile, backupDir } = read();
+  const { host, port, trustProxy, staffDomains, churchName, databaseFile, backupDir } = readWith();
   assert.deepEqual(
     { host, port, trustProxy, staffDomains, churchName, databaseFile, backupDir },
     {
@@ -36,7 +36,7 @@ test('one message names every missing setting, and a blank one counts as missing
   );
 });
 
-const WRONG = {
+const INVALID_VALUES = {
   PUBLIC_URL: [
     'vestry.example.org',
     'http://vestry.example.org',
@@ -59,43 +59,47 @@ const WRONG = {
   TRUST_PROXY: ['nginx', '10.0.0.0/40'],
   EXPO_PUBLIC_SENTRY_DSN: ['off'],
 };
-for (const [name, values] of Object.entries(WRONG)) {
-  test(`a wrong ${name} is refused by name`, () => {
+for (const [name, values] of Object.entries(INVALID_VALUES)) {
+  test(`an invalid ${name} is rejected by name`, () => {
     for (const value of values) {
-      assert.throws(() => read({ [name]: value }), new RegExp(`:\n  ${name} must be .*$`), value);
+      assert.throws(
+        () => readWith({ [name]: value }),
+        new RegExp(`:\n  ${name} must be .*$`),
+        value,
+      );
     }
   });
 }
 
-test('the message about a wrong SMTP_URL does not quote its password', () => {
+test('the message for an invalid SMTP_URL does not quote its password', () => {
   assert.throws(
-    () => read({ SMTP_URL: 'smtps://vestry:hunter2/x@mail.example.org' }),
+    () => readWith({ SMTP_URL: 'smtps://vestry:hunter2/x@mail.example.org' }),
     ({ message }) => message.includes('SMTP_URL') && !message.includes('hunter2'),
   );
 });
 
 test('plain http is for loopback only', () => {
   for (const url of ['http://localhost:3000', 'http://127.0.0.1:3000', 'http://[::1]:3000']) {
-    assert.equal(read({ PUBLIC_URL: `${url}/` }).publicUrl, url);
+    assert.equal(readWith({ PUBLIC_URL: `${url}/` }).publicUrl, url);
   }
 });
 
 test('mail needs TLS unless its server is on loopback', () => {
-  const needsTls = (url) => read({ SMTP_URL: url }).smtp.requireTLS;
-  assert.equal(needsTls('smtp://mail.example.org:25'), true);
-  assert.equal(needsTls('smtp://localhost.example.org'), true);
-  assert.equal(needsTls('smtp://localhost:25'), false);
-  assert.equal(needsTls('smtp://[::1]:25'), false);
+  const requiresTls = (url) => readWith({ SMTP_URL: url }).smtp.requireTLS;
+  assert.equal(requiresTls('smtp://mail.example.org:25'), true);
+  assert.equal(requiresTls('smtp://localhost.example.org'), true);
+  assert.equal(requiresTls('smtp://localhost:25'), false);
+  assert.equal(requiresTls('smtp://[::1]:25'), false);
 });
 
-test('an SMTP user can be an address, and a password can hold escaped signs', () => {
-  const { smtp } = read({ SMTP_URL: 'smtps://vestry@example.org:p@ss%23%2F@mail.example.org' });
+test('an SMTP user can be an address, and a password can contain percent-encoded characters', () => {
+  const { smtp } = readWith({ SMTP_URL: 'smtps://vestry@example.org:p@ss%23%2F@mail.example.org' });
   assert.deepEqual(smtp.auth, { user: 'vestry@example.org', pass: 'p@ss#/' });
   assert.deepEqual([smtp.host, smtp.port, smtp.secure], ['mail.example.org', 465, true]);
 });
 
-test('lists are read as people type them', () => {
-  const { adminEmails, staffDomains } = read({
+test('list settings accept mixed case, names and either delimiter', () => {
+  const { adminEmails, staffDomains } = readWith({
     ADMIN_EMAILS: ' Vicar@Example.ORG; Parish Office <office@example.org>,',
     STAFF_DOMAINS: '@Example.org; youth.example.org,',
   });
@@ -105,7 +109,7 @@ test('lists are read as people type them', () => {
 
 test('TRUST_PROXY takes each form that Express does', () => {
   const forms = ['False', '2', 'loopback, 10.0.0.0/8'];
-  const values = forms.map((form) => read({ TRUST_PROXY: form }).trustProxy);
+  const values = forms.map((form) => readWith({ TRUST_PROXY: form }).trustProxy);
   assert.deepEqual(values, [false, 2, 'loopback, 10.0.0.0/8']);
 });
 
