@@ -1,40 +1,42 @@
 import { EventEmitter } from 'node:events';
 
 /**
- * Handlers state facts, such as 'meetingMoved', and know nothing of who listens. A listener gets
- * `(fact, call)` and must be synchronous.
+ * Decouples route handlers, which emit events such as 'meetingMoved', from their listeners.
+ * A listener receives `(payload, context)` and must be synchronous.
  */
-export function createEvents(log) {
-  const inside = new EventEmitter();
-  const after = new EventEmitter();
+export function createEventBus(log) {
+  const beforeCommitEmitter = new EventEmitter();
+  const afterCommitEmitter = new EventEmitter();
 
   return {
-    /** The listener's writes commit with their cause, and what it throws refuses the request. */
-    inTransaction(name, listener) {
-      inside.on(name, listener);
+    /** `listener` runs inside the emitting transaction. If it throws, the transaction rolls back. */
+    onBeforeCommit(name, listener) {
+      beforeCommitEmitter.on(name, listener);
     },
 
-    /** The change is stored by then, so a listener's failure is only logged. */
-    afterCommit(name, listener) {
-      after.on(name, (fact, call) => {
+    /** `listener` runs after the commit. If it throws, the error is only logged. */
+    onAfterCommit(name, listener) {
+      afterCommitEmitter.on(name, (payload, context) => {
         try {
-          listener(fact, call);
+          listener(payload, context);
         } catch (error) {
-          log.error({ err: error, fact: name }, 'listener failed');
+          log.error({ err: error, event: name }, 'listener failed');
         }
       });
     },
 
-    /** The facts of one call: `emit` each as it happens, then say that they are `committed`. */
-    begin(call) {
-      const facts = [];
+    /** Returns the event buffer of one transaction. Call `flush` after the commit. */
+    createBuffer(context) {
+      const bufferedEvents = [];
       return {
-        emit(name, fact) {
-          facts.push([name, fact]);
-          inside.emit(name, fact, call);
+        emit(name, payload) {
+          bufferedEvents.push({ name, payload });
+          beforeCommitEmitter.emit(name, payload, context);
         },
-        committed() {
-          for (const [name, fact] of facts) after.emit(name, fact, call);
+        flush() {
+          for (const { name, payload } of bufferedEvents) {
+            afterCommitEmitter.emit(name, payload, context);
+          }
         },
       };
     },

@@ -1,9 +1,9 @@
-const health = {
+const healthRoute = {
   method: 'GET',
   path: '/health',
-  open: true,
-  handle: ({ db }) => ({ status: db.value(`SELECT 'ok'`) }),
+  isPublic: true,
+  handle: ({ db }) => ({ status: db.getValue(`SELECT 'ok'`) }),
 };
 
-/** Every call of the API. */
-export const routes = [health];
+/** Every route descriptor of the API. */
+export const routes = [healthRoute];

@@ -1,63 +1,73 @@
 import { z } from 'zod';
 import { resumeSession } from '../users/sessions.js';
-import { ApiError, notSignedIn, replyToError } from './errors.js';
+import { ApiError, toErrorResponse, UnauthorizedError } from './errors.js';
 import { flag, parseInput } from './fields.js';
 
 const WriteQuery = z.object({ notify: flag('notify') });
 
+function invokeHandler(route, context, request) {
+  Object.assign(context, route.guard?.(context));
+  if (route.method !== 'GET') context.notify = parseInput(WriteQuery, request.query).notify;
+  if (route.query) context.query = parseInput(route.query, request.query);
+  if (route.body) context.body = parseInput(route.body, request.body);
+  return route.handle(context) ?? {};
+}
+
 /**
- * Runs route descriptors, with no knowledge of HTTP. A descriptor has:
+ * Runs route descriptors, independently of HTTP. A descriptor has:
  *
- *   method, path   as Express writes them, without /api
- *   open           true if it needs no sign-in
- *   signIn         true if it counts towards the limit on sign-in requests
- *   guard          (call) => what it found, such as { series }; runs before the input is read
+ *   method, path   in Express syntax, without the /api prefix
+ *   isPublic       true if the route needs no session
+ *   isSignIn       true if the route counts towards the sign-in rate limit
+ *   guard          (context) => loaded records, such as { series }; runs before input validation
  *   query, body    zod schemas
- *   handle         (call) => the reply's body; synchronous, and inside one transaction
- *   status         of a success, if not 200
- *   headers        of a success; with a Content-Type here, the body can be a string
+ *   handle         (context) => the response body; synchronous, and inside one transaction
+ *   status         the success status, if not 200
+ *   headers        the success headers; with a Content-Type here, the body can be a string
  *
- * A call holds the `services`, and `now, user, session, params, query, body, notify, emit`, and
- * whatever the guard found.
+ * The context contains `services`, `now, user, session, params, query, body, notify, emit`, and the
+ * records that the guard returned.
  */
 export function createApi({ clock, events, ...services }) {
   const { db, settings, log } = services;
 
-  function perform(route, call, request) {
-    Object.assign(call, route.guard?.(call));
-    if (route.method !== 'GET') call.notify = parseInput(WriteQuery, request.query).notify;
-    if (route.query) call.query = parseInput(route.query, request.query);
-    if (route.body) call.body = parseInput(route.body, request.body);
-    return route.handle(call);
+  function runWithContext(callback, { session, params, isReadOnly = false } = {}) {
+    const context = { ...services, now: clock.now(), session, user: session?.user, params };
+    const eventBuffer = events.createBuffer(context);
+    context.emit = eventBuffer.emit;
+    const result = isReadOnly
+      ? db.runReadTransaction(() => callback(context))
+      : db.runWriteTransaction(() => callback(context));
+    eventBuffer.flush();
+    return result;
   }
 
-  function answer(route, request) {
+  function getResponse(route, request) {
     const { session, params } = request;
-    if (!route.open && !session) throw notSignedIn();
+    if (!route.isPublic && !session) throw new UnauthorizedError();
 
-    const call = { ...services, now: clock.now(), session, user: session?.user, params };
-    const facts = events.begin(call);
-    call.emit = facts.emit;
-    const work = () => perform(route, call, request);
-    const body = route.method === 'GET' ? db.reading(work) : db.writing(work);
-    facts.committed();
+    const options = { session, params, isReadOnly: route.method === 'GET' };
+    const body = runWithContext((context) => invokeHandler(route, context, request), options);
 
-    // A refusal that is returned, not thrown, keeps its writes: a wrong code is counted.
-    if (body instanceof ApiError) return body.reply;
+    // A returned ApiError, unlike a thrown one, commits: a failed sign-in attempt must be counted.
+    if (body instanceof ApiError) return body.toResponse();
     return { status: route.status ?? 200, headers: route.headers, body };
   }
 
   return {
-    /** The `{ tokenHash, user }` that a bearer token stands for, or null. */
-    identify: (token) => resumeSession({ db, settings, now: clock.now() }, token),
+    /** Returns the session `{ tokenHash, user }` of a bearer token, or null. */
+    authenticate: (token) => resumeSession({ db, settings, now: clock.now() }, token),
 
-    /** Answers `{ session, params, query, body }` with `{ status, headers, body }`. */
-    run(route, request) {
+    /** `request` is `{ session, params, query, body }`. Returns `{ status, headers, body }`. */
+    runRoute(route, request) {
       try {
-        return answer(route, request);
+        return getResponse(route, request);
       } catch (error) {
-        return replyToError(error, log);
+        return toErrorResponse(error, log);
       }
     },
+
+    /** Calls `callback(context)` in a write transaction with no user, for background jobs. */
+    runTransaction: (callback) => runWithContext(callback),
   };
 }

@@ -1,47 +1,47 @@
 import Database from 'better-sqlite3';
 import memoize from 'lodash/memoize.js';
 
-/** The server has one thread, so everyone waits while one request waits for a lock. */
-const LOCK_PATIENCE_MS = 1000;
+/** Short, because waiting for a lock blocks the event loop and therefore every other request. */
+const BUSY_TIMEOUT_MS = 1000;
 
-/** A better-sqlite3 database that prepares each statement once, so SQL can stand where it is used. */
+/** A better-sqlite3 database that caches prepared statements, so that SQL can be written inline. */
 export class Connection extends Database {
-  #statement = memoize((sql) => this.prepare(sql));
-  #firstColumn = memoize((sql) => this.prepare(sql).pluck());
-  #transaction = this.transaction((work) => work());
+  #getStatement = memoize((sql) => this.prepare(sql));
+  #getPluckStatement = memoize((sql) => this.prepare(sql).pluck());
+  #transaction = this.transaction((callback) => callback());
 
   constructor(file) {
-    super(file, { timeout: LOCK_PATIENCE_MS });
+    super(file, { timeout: BUSY_TIMEOUT_MS });
     this.pragma('foreign_keys = ON');
   }
 
-  get(sql, ...values) {
-    return this.#statement(sql).get(...values);
+  get(sql, ...parameters) {
+    return this.#getStatement(sql).get(...parameters);
   }
 
-  all(sql, ...values) {
-    return this.#statement(sql).all(...values);
+  all(sql, ...parameters) {
+    return this.#getStatement(sql).all(...parameters);
   }
 
-  run(sql, ...values) {
-    return this.#statement(sql).run(...values);
+  run(sql, ...parameters) {
+    return this.#getStatement(sql).run(...parameters);
   }
 
-  /** The first column of the first row. */
-  value(sql, ...values) {
-    return this.#firstColumn(sql).get(...values);
+  /** Returns the first column of the first row. */
+  getValue(sql, ...parameters) {
+    return this.#getPluckStatement(sql).get(...parameters);
   }
 
-  /** The first column of every row. */
-  column(sql, ...values) {
-    return this.#firstColumn(sql).all(...values);
+  /** Returns the first column of every row. */
+  getColumn(sql, ...parameters) {
+    return this.#getPluckStatement(sql).all(...parameters);
   }
 
-  reading(work) {
-    return this.#transaction.deferred(work);
+  runReadTransaction(callback) {
+    return this.#transaction.deferred(callback);
   }
 
-  writing(work) {
-    return this.#transaction.immediate(work);
+  runWriteTransaction(callback) {
+    return this.#transaction.immediate(callback);
   }
 }

@@ -2,24 +2,26 @@ import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
 /**
- * Runs the numbered .sql files of `folder` that the database has not had, all or none.
- * `beforeMigrating(db)` is called first if the database already holds tables.
+ * Applies the pending numbered .sql files in `directory`, in one transaction. If the database is
+ * not empty, `onBeforeMigration(db)` is called first.
  */
-export function migrate(db, folder, beforeMigrating) {
-  const files = readdirSync(folder)
+export function applyMigrations(db, directory, onBeforeMigration) {
+  const fileNames = readdirSync(directory)
     .filter((name) => name.endsWith('.sql'))
     .sort();
   const version = db.pragma('user_version', { simple: true });
-  if (version > files.length) {
+  if (version > fileNames.length) {
     throw new Error(
-      `The database is from a newer release of Vestry: its schema is version ${version}, and this release knows ${files.length}`,
+      `The database is from a newer release of Vestry: its schema version is ${version}, and this release supports up to ${fileNames.length}`,
     );
   }
-  if (version === files.length) return;
+  if (version === fileNames.length) return;
 
-  if (version > 0) beforeMigrating?.(db);
-  db.writing(() => {
-    for (const name of files.slice(version)) db.exec(readFileSync(path.join(folder, name), 'utf8'));
-    db.pragma(`user_version = ${files.length}`);
+  if (version > 0) onBeforeMigration?.(db);
+  db.runWriteTransaction(() => {
+    for (const name of fileNames.slice(version)) {
+      db.exec(readFileSync(path.join(directory, name), 'utf8'));
+    }
+    db.pragma(`user_version = ${fileNames.length}`);
   });
 }

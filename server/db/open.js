@@ -2,25 +2,25 @@ import { appendFileSync, mkdirSync } from 'node:fs';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { Connection } from './Connection.js';
-import { migrate } from './migrate.js';
+import { applyMigrations } from './migrate.js';
 
-const MIGRATIONS = fileURLToPath(new URL('../migrations', import.meta.url));
+const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../migrations', import.meta.url));
 
-/** SQLite gives its -wal and -shm files the mode of the database, so all three stay private. */
-function createPrivately(file) {
+/** SQLite copies the database file's mode to its -wal and -shm files, so all three are private. */
+function createPrivateFile(file) {
   mkdirSync(path.dirname(file), { recursive: true, mode: 0o700 });
   appendFileSync(file, '', { mode: 0o600 });
 }
 
-/** Opens a database file (or ':memory:'), creating and migrating it as needed. */
-export function openDatabase(file, { beforeMigrating } = {}) {
-  if (file !== ':memory:') createPrivately(file);
+/** Opens `file` (a path or ':memory:'), creating and migrating the database as needed. */
+export function openDatabase(file, { onBeforeMigration } = {}) {
+  if (file !== ':memory:') createPrivateFile(file);
   const db = new Connection(file);
   try {
-    // Under WAL the default is NORMAL, which can lose acknowledged writes in a power cut.
+    // In WAL mode the default is NORMAL, which can lose acknowledged writes on power failure.
     db.pragma('synchronous = FULL');
-    migrate(db, MIGRATIONS, beforeMigrating);
-    // This writes to the file, so it waits until the database is known not to be a newer one.
+    applyMigrations(db, MIGRATIONS_DIRECTORY, onBeforeMigration);
+    // This pragma writes to the file, so it runs after the schema version check.
     db.pragma('journal_mode = WAL');
     return db;
   } catch (error) {

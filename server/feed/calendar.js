@@ -1,6 +1,6 @@
 import ical from 'ical-generator';
 import { listForUser } from '../occurrences/timeline.js';
-import { DAY, MINUTE } from '../time.js';
+import { DAY_MS, MINUTE_MS } from '../time.js';
 import { occurrenceUrl } from '../web/links.js';
 
 const DAYS_BACK = 90;
@@ -13,7 +13,7 @@ function toEvent({ settings, now }, { id, title, location, startAt, durationMin,
     id,
     stamp: new Date(now),
     start: new Date(startAt),
-    end: new Date(startAt + durationMin * MINUTE),
+    end: new Date(startAt + durationMin * MINUTE_MS),
     // Not every calendar shows an event's status or its URL, so both are also given as text.
     summary: cancelled ? `Cancelled: ${title}` : title,
     status: cancelled ? 'CANCELLED' : 'CONFIRMED',
@@ -29,7 +29,12 @@ function toEvent({ settings, now }, { id, title, location, startAt, durationMin,
  */
 export function writeCalendar(call, userId) {
   const { now } = call;
-  const occurrences = listForUser(call, userId, now - DAYS_BACK * DAY, now + DAYS_AHEAD * DAY);
+  const occurrences = listForUser(
+    call,
+    userId,
+    now - DAYS_BACK * DAY_MS,
+    now + DAYS_AHEAD * DAY_MS,
+  );
   return ical({
     name: 'Vestry',
     prodId: { company: 'Vestry', product: 'Meetings', language: 'EN' },

@@ -11,7 +11,7 @@ export const endFeed = ({ db }, userId) =>
   db.run('DELETE FROM calendarFeeds WHERE userId = ?', userId);
 
 export const hasFeed = ({ db }, userId) =>
-  Boolean(db.value('SELECT 1 FROM calendarFeeds WHERE userId = ?', userId));
+  Boolean(db.getValue('SELECT 1 FROM calendarFeeds WHERE userId = ?', userId));
 
 export const findFeedOwnerId = ({ db }, secret) =>
-  db.value('SELECT userId FROM calendarFeeds WHERE secretHash = ?', hash('sha256', secret));
+  db.getValue('SELECT userId FROM calendarFeeds WHERE secretHash = ?', hash('sha256', secret));

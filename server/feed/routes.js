@@ -1,4 +1,4 @@
-import { notFound } from '../api/errors.js';
+import { NotFoundError } from '../api/errors.js';
 import { writeCalendar } from './calendar.js';
 import { endFeed, findFeedOwnerId, startFeed } from './feeds.js';
 
@@ -22,11 +22,11 @@ export const feedRoutes = [
     method: 'GET',
     path: '/calendar/:secret.ics',
     // A calendar program cannot sign in, so the address itself is the key.
-    open: true,
+    isPublic: true,
     headers: { 'Content-Type': 'text/calendar; charset=utf-8' },
     handle(call) {
       const userId = findFeedOwnerId(call, call.params.secret);
-      if (!userId) throw notFound('calendar address');
+      if (!userId) throw new NotFoundError('calendar address');
       return writeCalendar(call, userId);
     },
   },

@@ -1,6 +1,6 @@
 import { Server } from 'socket.io';
 import { listParticipants } from '../access/participants.js';
-import { notSignedIn } from '../api/errors.js';
+import { UnauthorizedError } from '../api/errors.js';
 import { isSessionLive } from '../users/sessions.js';
 
 /**
@@ -20,8 +20,8 @@ export function serveLiveUpdates(httpServer, { api, events, log }) {
 
   io.use((socket, next) => {
     try {
-      socket.data.session = api.identify(socket.handshake.auth.token);
-      next(socket.data.session ? undefined : notSignedIn());
+      socket.data.session = api.authenticate(socket.handshake.auth.token);
+      next(socket.data.session ? undefined : new UnauthorizedError());
     } catch (error) {
       log.error({ err: error }, 'live connection failed');
       // Unlike a refusal, a dropped connection makes the app try again.
@@ -44,20 +44,20 @@ export function serveLiveUpdates(httpServer, { api, events, log }) {
     }
   }
 
-  events.afterCommit('meetingChanged', ({ seriesId, userIds = [] }, call) => {
+  events.onAfterCommit('meetingChanged', ({ seriesId, userIds = [] }, call) => {
     const inside = new Set(listParticipants(call, seriesId).map(({ id }) => id));
     tell(call, { topic: 'meeting', seriesId }, (id) => inside.has(id));
     // Someone outside the meeting learns only that their own lists have changed.
     tell(call, { topic: 'access' }, (id) => userIds.includes(id) && !inside.has(id));
   });
-  events.afterCommit('noteSaved', ({ occurrenceId, ownerId }, call) => {
+  events.onAfterCommit('noteSaved', ({ occurrenceId, ownerId }, call) => {
     tell(call, { topic: 'note', occurrenceId }, (id) => id === ownerId);
   });
-  events.afterCommit('templatesChanged', ({ ownerId }, call) => {
+  events.onAfterCommit('templatesChanged', ({ ownerId }, call) => {
     tell(call, { topic: 'templates' }, (id) => id === ownerId);
   });
-  events.afterCommit('userChanged', (fact, call) => tell(call, { topic: 'users' }, () => true));
-  events.afterCommit('sessionsEnded', ({ tokenHashes }) => {
+  events.onAfterCommit('userChanged', (fact, call) => tell(call, { topic: 'users' }, () => true));
+  events.onAfterCommit('sessionsEnded', ({ tokenHashes }) => {
     for (const socket of sockets()) {
       if (tokenHashes.includes(socket.data.session.tokenHash)) socket.disconnect(true);
     }

@@ -61,8 +61,8 @@ export function createCourier({ db, mailer, clock, settings, log, events, transa
     codesOnTheirWay.add(sending);
   }
 
-  events.afterCommit('mailQueued', deliverDue);
-  events.afterCommit('codeIssued', sendCode);
+  events.onAfterCommit('mailQueued', deliverDue);
+  events.onAfterCommit('codeIssued', sendCode);
 
   return {
     deliverDue,

@@ -3,13 +3,13 @@
  * fall due together and leave in order, so "moved to 10:00" never arrives after "moved to 11:00".
  */
 import { randomUUID } from 'node:crypto';
-import { DAY, MINUTE } from '../time.js';
+import { DAY_MS, MINUTE_MS } from '../time.js';
 import { spend } from '../users/allowances.js';
 import { composeMail } from './compose.js';
 
 const FIRST_PAUSE = 2000;
-const LONGEST_PAUSE = 15 * MINUTE;
-const REFUSALS_KEPT = 30 * DAY;
+const LONGEST_PAUSE = 15 * MINUTE_MS;
+const REFUSALS_KEPT = 30 * DAY_MS;
 
 const reschedule = ({ db }, recipient, at) =>
   db.run(
@@ -52,7 +52,7 @@ export const removeMail = ({ db }, { id }) => db.run('DELETE FROM outbox WHERE i
 
 /** After a failure that may pass. Each pause is twice the one before. */
 export function postponeMail(call, { to }, error) {
-  const attempts = call.db.column(
+  const attempts = call.db.getColumn(
     `UPDATE outbox SET attempts = attempts + 1, error = ?
      WHERE recipient = ? AND nextAttemptAt IS NOT NULL RETURNING attempts`,
     error,
@@ -69,7 +69,7 @@ export function giveUpMail({ db, emit }, { id, invitationId }, error) {
     error,
     id,
   );
-  const seriesId = db.value(
+  const seriesId = db.getValue(
     'UPDATE invitations SET mailError = ? WHERE id = ? RETURNING meetingSeriesId',
     error,
     invitationId,

@@ -1,12 +1,12 @@
 import { hash, randomBytes } from 'node:crypto';
-import { storageFault } from '../api/errors.js';
-import { DAY, MINUTE } from '../time.js';
+import { toStorageError } from '../api/errors.js';
+import { DAY_MS, MINUTE_MS } from '../time.js';
 import { toUser, USER_COLUMNS } from './users.js';
 
-const LIFETIME = 30 * DAY;
+const LIFETIME = 30 * DAY_MS;
 
 /** A use is noted this often at most, so that reading does not wait for the disk. */
-const RENEWAL_STEP = MINUTE;
+const RENEWAL_STEP = MINUTE_MS;
 
 const hashOf = (token) => hash('sha256', token);
 
@@ -23,7 +23,7 @@ function renew({ db, now }, tokenHash) {
     db.run('UPDATE sessions SET lastUsedAt = ? WHERE tokenHash = ?', now, tokenHash);
   } catch (error) {
     // People can still read their meetings while the database is full or locked.
-    if (!storageFault(error)) throw error;
+    if (!toStorageError(error)) throw error;
   }
 }
 
@@ -44,7 +44,7 @@ export function resumeSession(call, token) {
 
 /** Whether a session is still good. Does not count as a use. */
 export const isSessionLive = ({ db, now }, tokenHash) =>
-  db.value('SELECT lastUsedAt FROM sessions WHERE tokenHash = ?', tokenHash) > now - LIFETIME;
+  db.getValue('SELECT lastUsedAt FROM sessions WHERE tokenHash = ?', tokenHash) > now - LIFETIME;
 
 export function endSession({ db, emit }, { tokenHash, user }) {
   db.run('DELETE FROM sessions WHERE tokenHash = ?', tokenHash);
@@ -52,7 +52,7 @@ export function endSession({ db, emit }, { tokenHash, user }) {
 }
 
 export function endAllSessions({ db, emit }, userId) {
-  const tokenHashes = db.column(
+  const tokenHashes = db.getColumn(
     'DELETE FROM sessions WHERE userId = ? RETURNING tokenHash',
     userId,
   );

@@ -29,7 +29,7 @@ export const listAllUsers = (call) => selectUsers(call, 'true').sort(byName);
 
 /** True if the address has had accounts, and none of them is active. */
 export const isDeactivated = ({ db }, email) =>
-  db.value('SELECT max(active) FROM users WHERE email = ?', email) === 0;
+  db.getValue('SELECT max(active) FROM users WHERE email = ?', email) === 0;
 
 export function createUser(call, { id = randomUUID(), email, displayName = '' }) {
   call.db.run(
