@@ -4,6 +4,7 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { signInByCode } from '../../dev/apiClient.js';
 import { findFreePort } from '../../dev/ports.js';
 
 export const PROJECT_ROOT = fileURLToPath(new URL('../..', import.meta.url));
@@ -36,20 +37,6 @@ export const waitForOutput = (run, text) =>
       reject(new Error(`Process exited with code ${code} before printing ${text}:\n${output}`));
     });
   });
-
-/** Returns `request(method, route, body)`, which resolves to the JSON body or rejects unless 2xx. */
-export const createApiClient = (url, token) => async (method, route, body) => {
-  const response = await fetch(`${url}/api${route}`, {
-    method,
-    headers: {
-      'Content-Type': 'application/json',
-      ...(token && { Authorization: `Bearer ${token}` }),
-    },
-    body: body && JSON.stringify(body),
-  });
-  if (response.ok) return response.json();
-  throw new Error(`${method} ${route} returned ${response.status} ${await response.text()}`);
-};
 
 /**
  * Starts the production server in a child process, on a free port with a new database, sending
@@ -87,17 +74,6 @@ export async function startServerProcess({ smtp, env: envOverrides = {} }) {
     rmSync(directory, { recursive: true, force: true });
   }
 
-  /** Signs in by mailed code and returns `{ token, user, request }`. */
-  async function signIn(email, displayName) {
-    const requestAnonymously = createApiClient(url);
-    await requestAnonymously('POST', '/auth/code', { email });
-    const code = await smtp.waitForCode(email);
-    const session = await requestAnonymously('POST', '/auth/session', { email, code });
-    const request = createApiClient(url, session.token);
-    const user = displayName ? await request('PATCH', '/me', { displayName }) : session.user;
-    return { token: session.token, user, request };
-  }
-
   await start().catch(async (error) => {
     await close();
     throw error;
@@ -106,7 +82,9 @@ export async function startServerProcess({ smtp, env: envOverrides = {} }) {
     url,
     env,
     directory,
-    signIn,
+    /** Resolves to `{ token, user, request(method, route, body) }`. */
+    signIn: (email, displayName) =>
+      signInByCode({ url, getCode: smtp.waitForCode }, email, displayName),
     start,
     /** `stop` sends SIGTERM and `kill` SIGKILL. Both resolve to `{ code, output }` on exit. */
     stop: () => sendSignal('SIGTERM'),

@@ -1,10 +1,9 @@
 import { EventEmitter, once } from 'node:events';
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
+import { findSignInCode } from '../../dev/apiClient.js';
 
 const MAIL_TIMEOUT_MS = 20_000;
-
-export const findSignInCode = (mail) => /^\d{8}$/m.exec(mail.text)?.[0];
 
 /**
  * Starts a real SMTP server on loopback. Each accepted mail is parsed into
