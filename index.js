@@ -2,16 +2,16 @@ import { registerRootComponent } from 'expo';
 import { App } from './app/App';
 import { createStores } from './context/stores';
 import { createApi } from './utils/api';
+import { watchAppUpdates } from './utils/appUpdates';
 import { startCrashReports } from './utils/crashReports';
 import { device, SERVER_URL } from './utils/device';
-import { watchForRelease } from './utils/releases';
 
 startCrashReports();
 
 const stores = createStores({
   device,
-  connect: (session) => createApi({ serverUrl: SERVER_URL, ...session }),
+  createApi: (options) => createApi({ serverUrl: SERVER_URL, ...options }),
 });
 
-watchForRelease(stores.feedback.offerRelease);
+watchAppUpdates(stores.feedback.offerUpdate);
 registerRootComponent(() => <App stores={stores} />);

@@ -1,61 +1,62 @@
-import { nameOfKey } from '../utils/cacheKeys';
+import { getKeyName } from '../utils/cacheKeys';
 
-/** A browser gives a site about five million characters, and Android six megabytes. */
-export const CACHE_LIMIT = { entries: 300, characters: 1_500_000 };
+/** localStorage holds about five million characters, and Android's AsyncStorage six megabytes. */
+export const CACHE_LIMITS = { entryCount: 300, characterCount: 1_500_000 };
 
-const NEVER_STORED = ['me', 'search'];
-const STAMP_LENGTH = 13;
+const MEMORY_ONLY_KEY_NAMES = ['me', 'search'];
+const TIMESTAMP_LENGTH = 13;
 
 /**
- * swr's cache, kept on the device too. An entry is stored as the time it was last fetched and then
- * its JSON, which is parsed only when a screen asks for it. The oldest go first.
+ * Creates an swr cache provider that persists to `storage`. An entry is its fetch timestamp followed
+ * by its JSON, which is parsed on first use. The least recently fetched entries are evicted first.
  */
-export function createCache(shelf) {
+export function createCache(storage) {
   const states = new Map();
-  const stored = new Map([...shelf.entries].sort(([, a], [, b]) => (a < b ? -1 : 1)));
+  const persisted = new Map([...storage.initialEntries].sort(([, a], [, b]) => (a < b ? -1 : 1)));
   let isOpen = true;
 
-  function unstore(key) {
-    if (stored.delete(key)) shelf.remove(key);
+  function evictEntry(key) {
+    if (persisted.delete(key)) storage.removeItem(key);
   }
 
-  function trim() {
-    let characters = [...stored.values()].reduce((sum, entry) => sum + entry.length, 0);
-    for (const [key, entry] of stored) {
-      if (stored.size <= CACHE_LIMIT.entries && characters <= CACHE_LIMIT.characters) return;
-      characters -= entry.length;
-      unstore(key);
+  function enforceLimits() {
+    const { entryCount, characterCount } = CACHE_LIMITS;
+    let totalLength = [...persisted.values()].reduce((sum, entry) => sum + entry.length, 0);
+    for (const [key, entry] of persisted) {
+      if (persisted.size <= entryCount && totalLength <= characterCount) return;
+      totalLength -= entry.length;
+      evictEntry(key);
     }
   }
 
-  function makeRoom() {
-    stored.clear();
-    return shelf.clear();
+  function evictAll() {
+    persisted.clear();
+    return storage.clear();
   }
 
-  function store(key, data) {
-    if (!isOpen || NEVER_STORED.includes(nameOfKey(key))) return;
-    const entry = String(Date.now()).padStart(STAMP_LENGTH, '0') + JSON.stringify(data);
-    stored.delete(key);
-    stored.set(key, entry);
-    shelf.put(key, entry).catch(makeRoom);
-    trim();
+  function persistEntry(key, data) {
+    if (!isOpen || MEMORY_ONLY_KEY_NAMES.includes(getKeyName(key))) return;
+    const entry = String(Date.now()).padStart(TIMESTAMP_LENGTH, '0') + JSON.stringify(data);
+    persisted.delete(key);
+    persisted.set(key, entry);
+    storage.setItem(key, entry).catch(evictAll);
+    enforceLimits();
   }
 
   function get(key) {
-    if (!states.has(key) && stored.has(key)) {
-      states.set(key, { data: JSON.parse(stored.get(key).slice(STAMP_LENGTH)) });
+    if (!states.has(key) && persisted.has(key)) {
+      states.set(key, { data: JSON.parse(persisted.get(key).slice(TIMESTAMP_LENGTH)) });
     }
     return states.get(key);
   }
 
   function set(key, state) {
-    const before = get(key);
-    // A fetch that finds nothing new keeps the same data, and still shows that the entry is in use.
-    const wasFetched = before?.isValidating && !state.isValidating;
+    const previous = get(key);
+    // swr keeps the same `data` object when a refetch is equal. The timestamp must still advance.
+    const wasFetched = previous?.isValidating && !state.isValidating;
     states.set(key, state);
-    if (state.data === undefined) unstore(key);
-    else if (state.data !== before?.data || wasFetched) store(key, state.data);
+    if (state.data === undefined) evictEntry(key);
+    else if (state.data !== previous?.data || wasFetched) persistEntry(key, state.data);
   }
 
   return {
@@ -63,11 +64,11 @@ export function createCache(shelf) {
     set,
     delete: (key) => set(key, {}),
     keys: () => states.keys(),
-    makeRoom,
-    /** Empties the device's copy for good: a reply that is still on its way is not stored. */
+    evictAll,
+    /** Clears the persisted entries, and stops in-flight responses from being persisted. */
     close() {
       isOpen = false;
-      return makeRoom();
+      return evictAll();
     },
   };
 }

@@ -1,30 +1,31 @@
+import noop from 'lodash/noop';
 import { createStore } from 'zustand/vanilla';
 
-const PROBE_EVERY_MS = 3000;
+const PROBE_INTERVAL_MS = 3000;
 
 /**
- * Whether the server can be reached. Wi-Fi can be up with no server behind it, so the last call's
- * outcome decides, and the device's own word only hurries that along.
+ * Tracks whether the server is reachable. Wi-Fi can be up while the server is not, so the result of
+ * the last request decides, and a network event only triggers an early probe.
  */
-export function createConnection({ device, probe }) {
-  const store = createStore(() => ({ offline: false }));
-  let nextProbe;
+export function createConnectionStore({ device, getHealth }) {
+  const store = createStore(() => ({ isOffline: false }));
+  let probeTimer;
 
-  // The api reports the outcome of this call, as of any other.
-  const probeNow = () => probe().catch(() => {});
+  // The API client reports the result to setReachable, as it does for every request.
+  const probeServer = () => getHealth().catch(noop);
 
-  function setReachable(reachable) {
-    clearTimeout(nextProbe);
-    if (!reachable) nextProbe = setTimeout(probeNow, PROBE_EVERY_MS);
-    store.setState({ offline: !reachable });
+  function setReachable(isReachable) {
+    clearTimeout(probeTimer);
+    if (!isReachable) probeTimer = setTimeout(probeServer, PROBE_INTERVAL_MS);
+    store.setState({ isOffline: !isReachable });
   }
 
-  device.watchNetwork((connected) => (connected ? probeNow() : setReachable(false)));
+  device.watchNetwork((isConnected) => (isConnected ? probeServer() : setReachable(false)));
 
   return {
     ...store,
     setReachable,
     onReconnect: (listener) =>
-      store.subscribe((now, before) => before.offline && !now.offline && listener()),
+      store.subscribe((state, previous) => previous.isOffline && !state.isOffline && listener()),
   };
 }

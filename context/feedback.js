@@ -1,34 +1,42 @@
 import { createStore } from 'zustand/vanilla';
 
-/** What the app is telling or asking the person: a dialog, a banner, a toast. */
-export function createFeedback() {
-  const store = createStore(() => ({ dialog: null, problem: null, toast: null, reload: null }));
+/** Holds the visible dialog, error banner, toast and update offer. */
+export function createFeedbackStore() {
+  const store = createStore(() => ({ dialog: null, error: null, toast: null, applyUpdate: null }));
 
-  /** Shows a dialog, and gives the chosen one of its `choices`, or null if it is dismissed. */
-  function ask(dialog) {
-    store.getState().dialog?.answer(null);
+  /**
+   * Shows `{ icon, title, message, choices, cancelLabel, canNotify }`. Resolves to the selected
+   * choice, or null if dismissed. With `canNotify`, the result's `notify` is the "Email them" box.
+   */
+  function showDialog(dialog) {
+    store.getState().dialog?.close(null);
     return new Promise((resolve) => {
-      function answer(choice) {
+      function close(choice) {
         store.setState({ dialog: null });
         resolve(choice);
       }
-      store.setState({ dialog: { ...dialog, answer } });
+      store.setState({ dialog: { ...dialog, close } });
     });
+  }
+
+  async function showMenu(title, choices) {
+    const choice = await showDialog({ title, choices: choices.filter(Boolean), isMenu: true });
+    choice?.onPress();
   }
 
   return {
     ...store,
-    ask,
-    /** Asks before a step that takes something away. */
-    confirm: ({ label, ...dialog }) => ask({ ...dialog, choices: [{ label, kind: 'danger' }] }),
-    async showMenu(title, choices) {
-      (await ask({ title, choices: choices.filter(Boolean), isMenu: true }))?.onPress();
-    },
-    showProblem: (message, retry) => store.setState({ problem: { message, retry } }),
-    dismissProblem: () => store.setState({ problem: null }),
+    showDialog,
+    showMenu,
+    /** Shows a dialog whose only choice is the destructive action `label`. */
+    confirmAction: ({ label, ...dialog }) =>
+      showDialog({ icon: 'trash-outline', ...dialog, choices: [{ label, variant: 'danger' }] }),
+    showError: (message, retry) => store.setState({ error: { message, retry } }),
+    dismissError: () => store.setState({ error: null }),
     showToast: (message, undo) => store.setState({ toast: { message, undo } }),
-    offerRelease: (reload) => store.setState({ reload }),
-    /** Leaves nothing of one person's for the next to see. */
-    clear: () => store.setState({ dialog: null, problem: null, toast: null }),
+    dismissToast: () => store.setState({ toast: null }),
+    offerUpdate: (applyUpdate) => store.setState({ applyUpdate }),
+    /** Removes everything that could show one user's data to the next. */
+    clear: () => store.setState({ dialog: null, error: null, toast: null }),
   };
 }

@@ -1,92 +1,101 @@
+import isEqual from 'lodash/isEqual';
+import noop from 'lodash/noop';
 import { createStore } from 'zustand/vanilla';
 import { openWorkspace } from './workspace';
 
-const KEY = 'session';
-export const IDLE_MINUTES = 15;
+const STORAGE_KEY = 'session';
+export const IDLE_TIMEOUT_MINUTES = 15;
 
 /**
- * Who is signed in. `workspace` is theirs, or null. `endedBy` says why the last session ended:
- * 'choice', 'expiry' or 'idle'.
+ * Holds the signed-in `user` and their `workspace`, or nulls. `endReason` is why the last session
+ * ended: 'signOut', 'expired' or 'idle'.
  */
-export function createSession({ device, connect, connection, feedback }) {
-  const store = createStore(() => ({ restored: false, workspace: null, endedBy: null }));
-  let current = null;
-  let stopWatchingIdle = null;
+export function createSessionStore({ device, createApi, connection, feedback }) {
+  const store = createStore(() => ({
+    isRestored: false,
+    user: null,
+    workspace: null,
+    endReason: null,
+  }));
+  let currentSession = null;
+  let stopWatchingIdle = noop;
 
-  const save = (session) => device.secrets.setItem(KEY, JSON.stringify(session));
+  const saveSession = (session) =>
+    device.secureStorage.setItem(STORAGE_KEY, JSON.stringify(session));
 
-  async function open(session) {
-    const { token, user, isShared, signedInAt } = session;
-    const onUnauthorized = () => current?.token === token && end('expiry');
-    const api = connect({ token, onUnauthorized });
-    const workspace = await openWorkspace({ user, api, device, connection, feedback });
-    current = session;
-    store.setState({ workspace });
-    if (isShared) {
-      const limit = { since: signedInAt, limitMs: IDLE_MINUTES * 60_000 };
-      stopWatchingIdle = device.watchIdle(limit, endIdle);
+  async function openSession(session) {
+    const { token, user, isSharedDevice, signedInAt } = session;
+    const onUnauthorized = () => currentSession?.token === token && endSession('expired');
+    const api = createApi({ token, onUnauthorized });
+    const workspace = await openWorkspace({ userId: user.id, api, device, connection, feedback });
+    currentSession = session;
+    store.setState({ user, workspace });
+    if (isSharedDevice) {
+      const timeout = { startedAt: signedInAt, timeoutMs: IDLE_TIMEOUT_MINUTES * 60_000 };
+      stopWatchingIdle = device.watchIdle(timeout, endIdleSession);
     }
   }
 
-  function close(endedBy) {
+  function closeSession(endReason) {
     const { workspace } = store.getState();
-    current = null;
-    stopWatchingIdle?.();
+    currentSession = null;
+    stopWatchingIdle();
     feedback.clear();
-    store.setState({ workspace: null, endedBy });
+    store.setState({ user: null, workspace: null, endReason });
     return workspace?.cache.close();
   }
 
-  /** Waiting changes and drafts stay on the device, for this person's return. */
-  const end = (endedBy) => Promise.all([close(endedBy), device.secrets.removeItem(KEY)]);
+  /** Pending changes and drafts stay on the device until the same user signs in again. */
+  const endSession = (endReason) =>
+    Promise.all([closeSession(endReason), device.secureStorage.removeItem(STORAGE_KEY)]);
 
-  /** The screen is cleared first, since sending what waits may take a while. */
-  async function endIdle() {
+  // Offline this fails, but the token is already deleted and the session expires by itself.
+  const revokeToken = (api) => api.deleteSession().catch(noop);
+
+  /** Clears the screen before flushing the queue, because the flush may be slow. */
+  async function endIdleSession() {
     const { api, queue } = store.getState().workspace;
-    await end('idle');
-    await queue.sendNow();
-    endOnServer(api);
+    await endSession('idle');
+    await queue.flush();
+    revokeToken(api);
   }
 
-  // With no connection the session lapses by itself, and nobody holds its token any more.
-  const endOnServer = (api) => api.signOut().catch(() => {});
-
-  async function follow(json) {
+  async function restoreSession(json) {
     const session = JSON.parse(json);
-    if (session?.token === current?.token) return;
-    await close(null);
-    if (session) await open(session);
+    if (session?.token === currentSession?.token) return;
+    await closeSession(null);
+    if (session) await openSession(session);
   }
 
-  device.watchOtherTabs((key, json) => key === KEY && follow(json));
-  device.secrets
-    .getItem(KEY)
-    .then(follow)
-    .finally(() => store.setState({ restored: true }));
+  device.watchOtherTabs((key, json) => key === STORAGE_KEY && restoreSession(json));
+  device.secureStorage
+    .getItem(STORAGE_KEY)
+    .then(restoreSession)
+    .finally(() => store.setState({ isRestored: true }));
 
   return {
     ...store,
-    requestCode: (email) => connect({}).requestCode(email),
+    requestCode: (email) => createApi().requestCode(email),
 
-    async signIn({ email, code, isShared }) {
-      const { token, user } = await connect({}).signIn(email, code);
-      const session = { token, user, isShared, signedInAt: Date.now() };
-      await save(session);
-      await open(session);
+    async signIn({ email, code, isSharedDevice }) {
+      const { token, user } = await createApi().createSession(email, code);
+      const session = { token, user, isSharedDevice, signedInAt: Date.now() };
+      await saveSession(session);
+      await openSession(session);
     },
 
     updateUser(user) {
-      if (current?.user.id !== user.id) return;
-      current = { ...current, user };
-      store.setState(({ workspace }) => ({ workspace: { ...workspace, user } }));
-      save(current);
+      if (currentSession?.user.id !== user.id || isEqual(currentSession.user, user)) return;
+      currentSession = { ...currentSession, user };
+      store.setState({ user });
+      saveSession(currentSession);
     },
 
     async signOut({ discardChanges, everywhere }) {
       const { api, queue, drafts } = store.getState().workspace;
-      if (everywhere) await api.signOut({ everywhere });
-      await Promise.all([end('choice'), drafts.clear(), discardChanges && queue.discardAll()]);
-      if (!everywhere) endOnServer(api);
+      if (everywhere) await api.deleteSession({ everywhere });
+      await Promise.all([endSession('signOut'), drafts.clear(), discardChanges && queue.clear()]);
+      if (!everywhere) revokeToken(api);
     },
   };
 }

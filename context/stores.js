@@ -1,16 +1,16 @@
 import { createContext } from 'react';
-import { createConnection } from './connection';
-import { createFeedback } from './feedback';
-import { createSession } from './session';
+import { createConnectionStore } from './connection';
+import { createFeedbackStore } from './feedback';
+import { createSessionStore } from './session';
 
 export const StoresContext = createContext(null);
 export const WorkspaceContext = createContext(null);
 
-/** The app's state, made once at the root. `connect({ token, … })` makes an api module. */
-export function createStores({ device, connect }) {
-  const feedback = createFeedback();
-  const connection = createConnection({ device, probe: () => connectAs({}).health() });
-  const connectAs = (session) => connect({ ...session, onReachable: connection.setReachable });
-  const session = createSession({ device, feedback, connection, connect: connectAs });
-  return { connection, feedback, session };
+/** Creates the app's root stores. `createApi({ token, … })` returns an API client. */
+export function createStores({ device, createApi }) {
+  const createClient = (options) => createApi({ ...options, onReachable: connection.setReachable });
+  const feedback = createFeedbackStore();
+  const connection = createConnectionStore({ device, getHealth: () => createClient().getHealth() });
+  const session = createSessionStore({ device, feedback, connection, createApi: createClient });
+  return { device, connection, feedback, session };
 }

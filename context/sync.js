@@ -1,13 +1,15 @@
 import debounce from 'lodash/debounce';
+import noop from 'lodash/noop';
 import throttle from 'lodash/throttle';
-import { fetchKey, keys, nameOfKey } from '../utils/cacheKeys';
-import { keysToFetchAhead } from './fetchAhead';
-import { overlay } from './overlay';
+import { fetchByKey, getKeyName, getOccurrenceKey, KEYS } from '../utils/cacheKeys';
+import { applyChanges } from './applyChanges';
+import { getPrefetchKeys } from './prefetch';
 
-const REFRESH_GAP_MS = 150;
-const FETCH_AHEAD_PAUSE_MS = 700;
+const REVALIDATE_THROTTLE_MS = 150;
+const PREFETCH_DEBOUNCE_MS = 700;
 
-const ABOUT_MEETINGS = [
+/** The lists that a change to any meeting can affect. */
+const MEETING_LIST_KEY_NAMES = [
   'upcoming',
   'month',
   'openActionItems',
@@ -16,94 +18,102 @@ const ABOUT_MEETINGS = [
   'search',
 ];
 
-/** Keeps swr's cache in step with the server: after writes, on live updates, and ahead of need. */
+/** Keeps the swr cache current: it revalidates after writes and live updates, and prefetches. */
 export function createSync({ userId, api, cache, queue, connection }) {
-  const fresh = new Set();
-  const stale = new Set();
+  const freshKeys = new Set();
+  const staleKeys = new Set();
+  /** swr's `mutate`, or null while stopped. */
   let mutate = null;
 
-  async function fetch(key) {
-    fresh.add(key);
+  async function fetchKey(key) {
+    freshKeys.add(key);
     try {
-      return await fetchKey(api, key);
+      const data = await fetchByKey(api, key);
+      if (key === KEYS.upcoming) schedulePrefetch();
+      return data;
     } catch (error) {
-      if (error.isGone) cache.delete(key);
-      else fresh.delete(key);
+      if (error.isInaccessible) cache.delete(key);
+      else freshKeys.delete(key);
       throw error;
-    } finally {
-      if (key === keys.upcoming) fetchAheadSoon();
     }
   }
 
-  const nextToFetchAhead = () => mutate && keysToFetchAhead(cache).find((key) => !fresh.has(key));
+  const findKeyToPrefetch = () =>
+    mutate && getPrefetchKeys(cache).find((key) => !freshKeys.has(key));
 
-  /** It stops at a failure that may pass. The refresh that follows the outage starts it again. */
-  async function fetchAhead() {
-    for (let key = nextToFetchAhead(); key; key = nextToFetchAhead()) {
-      await mutate(key, fetch(key), { throwOnError: false });
-      if (!fresh.has(key)) return;
+  /** Stops at a transient error. The revalidation after a reconnect restarts it. */
+  async function prefetchKeys() {
+    for (let key = findKeyToPrefetch(); key; key = findKeyToPrefetch()) {
+      await mutate(key, fetchKey(key), { throwOnError: false });
+      if (!freshKeys.has(key)) return;
     }
   }
-  const fetchAheadSoon = debounce(fetchAhead, FETCH_AHEAD_PAUSE_MS);
+  const schedulePrefetch = debounce(prefetchKeys, PREFETCH_DEBOUNCE_MS);
 
-  // swr fetches the keys that a screen is using, and the others when one next does.
-  const refreshStale = throttle(() => {
-    stale.forEach((key) => mutate?.(key));
-    stale.clear();
-  }, REFRESH_GAP_MS);
+  // swr refetches mounted keys now, and the others on their next mount.
+  const revalidateStaleKeys = throttle(() => {
+    staleKeys.forEach((key) => mutate?.(key));
+    staleKeys.clear();
+  }, REVALIDATE_THROTTLE_MS);
 
-  function markStale(isAffected) {
-    const affected = [...cache.keys()].filter(isAffected);
-    affected.forEach((key) => fresh.delete(key));
-    fetchAheadSoon();
-    return affected;
+  function invalidateKeys(isAffected) {
+    const affectedKeys = [...cache.keys()].filter(isAffected);
+    affectedKeys.forEach((key) => freshKeys.delete(key));
+    schedulePrefetch();
+    return affectedKeys;
   }
 
-  function refreshSoon(isAffected) {
-    markStale(isAffected).forEach((key) => stale.add(key));
-    refreshStale();
+  function scheduleRevalidation(isAffected) {
+    invalidateKeys(isAffected).forEach((key) => staleKeys.add(key));
+    revalidateStaleKeys();
   }
 
-  const refreshAll = () => Promise.all(markStale(() => true).map((key) => mutate?.(key)));
+  const revalidateAll = () => Promise.all(invalidateKeys(() => true).map((key) => mutate?.(key)));
 
-  function onLiveUpdate({ topic, seriesId, occurrenceId }) {
-    refreshSoon((key) => {
-      if (topic === 'note') return key === keys.occurrence(occurrenceId);
+  function handleLiveUpdate({ topic, seriesId, occurrenceId }) {
+    scheduleRevalidation((key) => {
+      if (topic === 'note') return key === getOccurrenceKey(occurrenceId);
       if (topic !== 'meeting') return true;
-      if (nameOfKey(key) !== 'occurrence') return ABOUT_MEETINGS.includes(nameOfKey(key));
-      return (cache.get(key).data?.seriesId ?? seriesId) === seriesId;
+      const keyName = getKeyName(key);
+      if (keyName !== 'occurrence') return MEETING_LIST_KEY_NAMES.includes(keyName);
+      const detail = cache.get(key).data;
+      return !detail || detail.seriesId === seriesId;
     });
   }
 
-  /** Writing to a key also makes swr drop any read of it that began before the change arrived. */
-  function onSent(change) {
-    const { kind, occurrenceId, seriesId = change.actionItem?.seriesId } = change;
-    for (const key of new Set([keys.occurrence(occurrenceId), ...cache.keys()])) {
-      const before = cache.get(key)?.data;
-      const after = overlay(key, before, [change], { cache, userId });
-      if (after !== before) mutate(key, after, { revalidate: false });
+  /** Mutating a key also makes swr discard any read of it that started before `change` was sent. */
+  function handleChangeSent(change) {
+    const { type, occurrenceId, seriesId } = change;
+    for (const key of new Set([getOccurrenceKey(occurrenceId), ...cache.keys()])) {
+      const data = cache.get(key)?.data;
+      const updated = applyChanges(key, data, [change], { cache, userId });
+      if (updated !== data) mutate(key, updated, { revalidate: false });
     }
-    onLiveUpdate({ topic: kind === 'note' ? 'note' : 'meeting', seriesId, occurrenceId });
+    handleLiveUpdate({ topic: type === 'note' ? 'note' : 'meeting', seriesId, occurrenceId });
   }
 
-  function catchUp() {
-    queue.sendNow();
-    refreshSoon(() => true);
+  function resync() {
+    queue.flush();
+    scheduleRevalidation(() => true);
   }
 
-  /** Runs, with the `mutate` of swr's provider, until the function that it gives is called. */
-  function start(boundMutate) {
-    mutate = boundMutate;
-    const stops = [queue.start(onSent), connection.onReconnect(catchUp)];
-    // Live updates are an extra: if their code cannot be fetched, screens still refresh on opening.
-    const listening = api.listen({ onChange: onLiveUpdate, onConnect: catchUp }).catch(() => null);
-    fetchAheadSoon();
+  /** Starts with the `mutate` of swr's provider. Returns the stop function. */
+  function start(providerMutate) {
+    mutate = providerMutate;
+    const stopQueue = queue.start(handleChangeSent);
+    const stopWatchingConnection = connection.onReconnect(resync);
+    // If the socket chunk fails to load, screens still revalidate on mount and focus.
+    const subscription = api
+      .subscribeToUpdates({ onUpdate: handleLiveUpdate, onConnect: resync })
+      .catch(() => noop);
+    schedulePrefetch();
     return () => {
       mutate = null;
-      stops.forEach((stop) => stop());
-      listening.then((stop) => stop?.());
+      stopQueue();
+      stopWatchingConnection();
+      subscription.then((unsubscribe) => unsubscribe());
     };
   }
 
-  return { fetch, start, catchUp, refreshAll };
+  return { fetchKey, start, resync, revalidateAll };
 }

@@ -1,36 +1,45 @@
-import { openShelf } from '../utils/shelf';
+import { openUserStorage } from '../utils/userStorage';
 import { createCache } from './cache';
-import { createDrafts } from './drafts';
+import { createPersistentStore } from './persistentStore';
 import { createSync } from './sync';
 import { createWriteQueue } from './writeQueue';
 
-const STORAGE_FULL = 'This device is out of storage. Keep Vestry open until your changes are sent.';
+const STORAGE_FULL_MESSAGE =
+  'This device is out of storage. Keep Vestry open until your changes are sent.';
 
-/** All that belongs to one signed-in person on this device. */
-export async function openWorkspace({ user, api, device, connection, feedback }) {
-  const [cacheShelf, queueShelf, draftShelf] = await Promise.all(
-    ['cache', 'queue', 'draft'].map((kind) => openShelf(device, kind, user.id)),
+/**
+ * Opens one user's state on this device. Signing out clears `cache` and `drafts`, and keeps
+ * `queue` and `settings`.
+ */
+export async function openWorkspace({ userId, api, device, connection, feedback }) {
+  const [cacheStorage, queueStorage, draftStorage, settingStorage] = await Promise.all(
+    ['cache', 'queue', 'draft', 'setting'].map((name) => openUserStorage(device, name, userId)),
   );
-  const cache = createCache(cacheShelf);
+  const cache = createCache(cacheStorage);
 
-  /** What a person typed outranks the cache, which gives up its room when the storage is full. */
-  const outrankingCache = (shelf) => ({
-    ...shelf,
-    put: (name, json) =>
-      shelf
-        .put(name, json)
-        .catch(() => cache.makeRoom().then(() => shelf.put(name, json)))
-        .then(
-          () => true,
-          () => {
-            feedback.showProblem(STORAGE_FULL);
-            return false;
-          },
-        ),
+  /** Wraps `setItem` to evict the cache when the device is full. It resolves to true if stored. */
+  const addCacheEviction = (storage) => ({
+    ...storage,
+    async setItem(name, json) {
+      const write = () => storage.setItem(name, json);
+      try {
+        await write().catch(() => cache.evictAll().then(write));
+        return true;
+      } catch {
+        feedback.showError(STORAGE_FULL_MESSAGE);
+        return false;
+      }
+    },
   });
 
-  const drafts = createDrafts(outrankingCache(draftShelf));
-  const queue = createWriteQueue({ shelf: outrankingCache(queueShelf), api, device, feedback });
-  const sync = createSync({ userId: user.id, api, cache, queue, connection });
-  return { user, api, cache, drafts, queue, sync };
+  const drafts = createPersistentStore(addCacheEviction(draftStorage));
+  const settings = createPersistentStore(addCacheEviction(settingStorage));
+  const queue = createWriteQueue({
+    storage: addCacheEviction(queueStorage),
+    api,
+    device,
+    feedback,
+  });
+  const sync = createSync({ userId, api, cache, queue, connection });
+  return { userId, api, cache, drafts, settings, queue, sync };
 }

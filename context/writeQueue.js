@@ -1,96 +1,104 @@
 import debounce from 'lodash/debounce';
 import { ApiError } from '../utils/apiError';
 import { reportCrash } from '../utils/crashReports';
-import { CHANGE_KINDS, subjectOf } from './changeKinds';
-import { createChangeList } from './changeList';
+import { createChangeStore } from './changeStore';
+import { CHANGE_TYPES, getTargetKey } from './changeTypes';
 
-const TYPING_PAUSE_MS = 1000;
-const OTHER_TAB_GRACE_MS = 3000;
-const backoffMs = (failures) => Math.min(1000 * 2 ** failures, 30_000);
+const NOTE_DEBOUNCE_MS = 1000;
+const OTHER_TAB_DELAY_MS = 3000;
+const getBackoffMs = (failureCount) => Math.min(1000 * 2 ** failureCount, 30_000);
 
-/** The one path of every write that works offline: store it, show it, send it in order. */
-export function createWriteQueue({ shelf, api, device, feedback }) {
-  const list = createChangeList(shelf);
-  const { store } = list;
-  const beingTyped = new Set();
+/** The single path of every offline-capable write: persist it, publish it, send it in order. */
+export function createWriteQueue({ storage, api, device, feedback }) {
+  const changeStore = createChangeStore(storage);
+  const { store, findLatest, saveChange, removeChange } = changeStore;
+  const debouncedTargets = new Set();
+  /** Null while the queue is stopped. */
   let onSent = null;
-  let sending = null;
-  let failures = 0;
-  let retry;
+  let sendPromise = null;
+  let failureCount = 0;
+  let retryTimer;
 
-  const nextToSend = () =>
-    store.getState().waiting.find((change) => {
-      const isReady = CHANGE_KINDS[change.kind].isReady?.(change) ?? true;
-      return isReady && !beingTyped.has(subjectOf(change));
+  const findNextChange = () =>
+    store.getState().pending.find((change) => {
+      const isValid = CHANGE_TYPES[change.type].isValid?.(change) ?? true;
+      return isValid && !debouncedTargets.has(getTargetKey(change));
     });
 
-  async function deliver(waiting) {
-    const { beforeSending, send, afterReply } = CHANGE_KINDS[waiting.kind];
-    const outgoing = beforeSending?.(waiting) ?? waiting;
-    if (beforeSending) await list.put(outgoing);
-    const reply = await send(api, outgoing);
+  async function sendChange(change) {
+    const { prepareRequest, sendRequest, mergeResponse } = CHANGE_TYPES[change.type];
+    const request = prepareRequest?.(change) ?? change;
+    if (request !== change) await saveChange(request);
+    const response = await sendRequest(api, request);
 
-    const latest = list.newestLike(outgoing);
-    if (!latest) return;
-    const { change = outgoing, isFinished = true, notice } = afterReply?.(reply, outgoing, latest) ?? {};
-    if (notice && onSent) feedback.showToast(notice);
-    if (!isFinished) return list.put(change);
-    onSent?.(change);
-    list.remove(change);
+    const latestChange = findLatest(request);
+    if (!latestChange) return;
+    const result = mergeResponse?.(response, request, latestChange) ?? { change, isComplete: true };
+    if (result.message && onSent) feedback.showToast(result.message);
+    if (result.isComplete) {
+      onSent?.(result.change);
+      removeChange(result.change);
+    } else {
+      await saveChange(result.change);
+    }
   }
 
-  function setAsideIfRefused(change, error) {
-    if (!(error instanceof ApiError) || error.isPassing || error.status === 401) throw error;
-    const latest = list.newestLike(change);
-    return latest && list.put({ ...latest, refusal: error.message });
+  /** Marks `change` as rejected if `error` is permanent, and rethrows it otherwise. */
+  async function handleSendError(change, error) {
+    if (!(error instanceof ApiError) || error.isTransient || error.status === 401) throw error;
+    const latestChange = findLatest(change);
+    if (latestChange) await saveChange({ ...latestChange, error: error.message });
   }
 
-  async function deliverAll() {
+  async function drainQueue() {
     try {
-      for (let change = nextToSend(); change; change = nextToSend()) {
-        await deliver(change).catch((error) => setAsideIfRefused(change, error));
+      for (let change = findNextChange(); change; change = findNextChange()) {
+        await sendChange(change).catch((error) => handleSendError(change, error));
       }
-      failures = 0;
+      failureCount = 0;
     } catch (error) {
       if (!(error instanceof ApiError)) reportCrash(error);
-      if (onSent) retry = setTimeout(send, backoffMs(failures));
-      failures += 1;
+      if (onSent) retryTimer = setTimeout(sendPending, getBackoffMs(failureCount));
+      failureCount += 1;
     }
-    sending = null;
-    store.setState({ stalled: failures > 0 });
+    sendPromise = null;
+    store.setState({ isRetrying: failureCount > 0 });
   }
 
-  function send() {
-    clearTimeout(retry);
-    sending ??= Promise.resolve().then(() => device.exclusively('writeQueue', deliverAll));
-    return sending;
+  function sendPending() {
+    clearTimeout(retryTimer);
+    // Deferred by a microtask, so that drainQueue resets sendPromise only after it is assigned.
+    sendPromise ??= Promise.resolve().then(() => device.runWithLock('writeQueue', drainQueue));
+    return sendPromise;
   }
 
-  function sendNow() {
-    sendAfterPause.cancel();
-    beingTyped.clear();
-    return send();
+  /** Sends every pending change now, debounced notes included. */
+  function flush() {
+    flushDebounced.cancel();
+    debouncedTargets.clear();
+    return sendPending();
   }
 
-  const sendAfterPause = debounce(sendNow, TYPING_PAUSE_MS);
-  // A tab sends its own changes. This is for the one that is closed before it can.
-  const sendForOtherTab = debounce(send, OTHER_TAB_GRACE_MS);
+  const flushDebounced = debounce(flush, NOTE_DEBOUNCE_MS);
+  // Each tab sends its own changes. This covers a tab that is closed before it can.
+  const sendForOtherTab = debounce(sendPending, OTHER_TAB_DELAY_MS);
 
-  function append(change) {
-    const at = Math.max(Date.now(), (store.getState().waiting.at(-1)?.at ?? 0) + 1);
-    return list.put({ ...change, id: device.newId(), at });
+  function appendChange(change) {
+    const lastCreatedAt = store.getState().pending.at(-1)?.createdAt ?? 0;
+    const createdAt = Math.max(Date.now(), lastCreatedAt + 1);
+    return saveChange({ ...change, id: device.createId(), createdAt });
   }
 
-  /** Keeps sending until the function that it gives is called. `listener` hears of each arrival. */
+  /** Starts sending, and calls `listener(change)` after each success. Returns the stop function. */
   function start(listener) {
     onSent = listener;
-    const stopFollowing = list.followOtherTabs((sent) => (sent ? onSent(sent) : sendForOtherTab()));
-    send();
+    const stopWatching = changeStore.watchOtherTabs({ onSent, onSaved: sendForOtherTab });
+    sendPending();
     return () => {
       onSent = null;
-      stopFollowing();
-      clearTimeout(retry);
-      sendAfterPause.cancel();
+      stopWatching();
+      clearTimeout(retryTimer);
+      flushDebounced.cancel();
       sendForOtherTab.cancel();
     };
   }
@@ -98,18 +106,18 @@ export function createWriteQueue({ shelf, api, device, feedback }) {
   return {
     ...store,
     start,
-    sendNow,
-    add: (change) => append(change).then(send),
+    flush,
+    addChange: (change) => appendChange(change).then(sendPending),
 
-    /** Stores a keystroke. `shown` is the note as the server last gave it. */
-    typeNote(occurrenceId, body, shown) {
-      const fresh = { kind: 'note', occurrenceId, base: shown };
-      beingTyped.add(subjectOf(fresh));
-      sendAfterPause();
-      return append({ ...(list.newestLike(fresh) ?? fresh), body });
+    /** Persists one edit of a note. `serverNote` is the cached Note that the field was showing. */
+    editNote(occurrenceId, body, serverNote) {
+      const newChange = { type: 'note', occurrenceId, base: serverNote };
+      debouncedTargets.add(getTargetKey(newChange));
+      flushDebounced();
+      return appendChange({ ...(findLatest(newChange) ?? newChange), body });
     },
 
-    discard: list.remove,
-    discardAll: list.clear,
+    removeChange,
+    clear: changeStore.clear,
   };
 }

@@ -1,47 +1,51 @@
 import axios from 'axios';
-import { apiCalls } from './apiCalls';
-import { ApiError, OFFLINE } from './apiError';
+import { createEndpoints } from './apiEndpoints';
+import { ApiError, OFFLINE_MESSAGE } from './apiError';
 
 const TIMEOUT_MS = 15_000;
-const TOO_SLOW = 'The server took too long to answer';
-const BROKEN = 'The server has a problem. Try again in a moment.';
+const TIMEOUT_MESSAGE = 'The server took too long to answer';
+const SERVER_ERROR_MESSAGE = 'The server has a problem. Try again in a moment.';
 
 /**
- * The app's only way to the server. An api keeps one `token` for life, so a change made by one
- * person can never be sent as the next. Every call gives the reply's body or throws an ApiError.
+ * Creates the API client. A client is bound to one `token`, so one user's change can never be sent
+ * as another's. Every call resolves to the response body or rejects with an ApiError.
  */
 export function createApi({ serverUrl, token, onUnauthorized, onReachable, ...axiosOptions }) {
   const http = axios.create({
     baseURL: `${serverUrl}/api`,
     timeout: TIMEOUT_MS,
-    timeoutErrorMessage: TOO_SLOW,
+    timeoutErrorMessage: TIMEOUT_MESSAGE,
     headers: token ? { Authorization: `Bearer ${token}` } : {},
     validateStatus: null,
     ...axiosOptions,
   });
 
-  function noAnswer(message) {
+  function throwUnreachable(message) {
     onReachable(false);
-    return new ApiError(0, message);
+    throw new ApiError(0, message);
   }
 
-  async function request(method, url, body, params) {
+  async function sendRequest(method, url, body, params) {
     const { status, headers, data } = await http
       .request({ method, url, params, data: body })
-      .catch(({ message }) => Promise.reject(noAnswer(message === TOO_SLOW ? TOO_SLOW : OFFLINE)));
+      .catch(({ message }) =>
+        throwUnreachable(message === TIMEOUT_MESSAGE ? TIMEOUT_MESSAGE : OFFLINE_MESSAGE),
+      );
 
-    // Our server sends JSON or a file. Anything else is a Wi-Fi sign-in page, or a proxy by itself.
-    const succeeded = status < 300 && (typeof data === 'object' || headers['content-disposition']);
-    if (!succeeded && !data?.error?.message) throw noAnswer(status === 500 ? BROKEN : OFFLINE);
+    // The server sends JSON or an attachment. Any other body is from a captive portal or a proxy.
+    const isSuccess = status < 300 && (typeof data === 'object' || headers['content-disposition']);
+    if (!isSuccess && !data?.error?.message) {
+      throwUnreachable(status === 500 ? SERVER_ERROR_MESSAGE : OFFLINE_MESSAGE);
+    }
 
     onReachable(true);
-    if (succeeded) return data;
+    if (isSuccess) return data;
     if (status === 401) onUnauthorized?.();
     throw new ApiError(status, data.error.message, { fields: data.error.fields, note: data.note });
   }
 
-  /** Hears the server's live updates until the function that it gives is called. */
-  async function listen({ onChange, onConnect }) {
+  /** Subscribes to live updates. Resolves to the unsubscribe function. */
+  async function subscribeToUpdates({ onUpdate, onConnect }) {
     const { io } = await import('socket.io-client');
     const socket = io(serverUrl, {
       path: '/api/live',
@@ -49,11 +53,13 @@ export function createApi({ serverUrl, token, onUnauthorized, onReachable, ...ax
       auth: { token },
       forceNew: true,
     });
-    socket.on('changed', onChange).on('connect', onConnect);
-    // The server hangs up when a session ends, and the next call then finds out with a 401.
-    socket.on('disconnect', (why) => why === 'io server disconnect' && onChange({ topic: 'access' }));
+    socket.on('changed', onUpdate).on('connect', onConnect);
+    // The server disconnects when the session ends. The refetch that follows receives the 401.
+    socket.on('disconnect', (reason) => {
+      if (reason === 'io server disconnect') onUpdate({ topic: 'access' });
+    });
     return () => socket.close();
   }
 
-  return { ...apiCalls(request), listen };
+  return { ...createEndpoints(sendRequest), subscribeToUpdates };
 }

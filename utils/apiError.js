@@ -1,19 +1,19 @@
-export const OFFLINE = "You're offline";
+export const OFFLINE_MESSAGE = "You're offline";
 
-/** A call that failed. `status` is 0 when Vestry's server gave no answer. */
+/** A failed API call. `status` is the HTTP status, or 0 if the server did not respond. */
 export class ApiError extends Error {
   constructor(status, message, { fields, note } = {}) {
     super(message);
     Object.assign(this, { name: 'ApiError', status, fields, note });
   }
 
-  /** Whether the same call may succeed later. */
-  get isPassing() {
+  /** True if a retry of the same request may succeed. */
+  get isTransient() {
     return this.status === 0 || this.status === 429 || this.status >= 500;
   }
 
-  /** Whether what was asked for is deleted, or closed to this person. */
-  get isGone() {
+  /** True if the resource is deleted or forbidden to this user. */
+  get isInaccessible() {
     return this.status === 403 || this.status === 404;
   }
 }

@@ -1,56 +1,56 @@
-/** Everything that the app reads has a key, "name|argument", which also says how to fetch it. */
+/** Every read has an swr key of the form "name|argument". The name selects the fetcher. */
 import dayjs from 'dayjs';
 
 export const UPCOMING_DAYS = 30;
 
-export const keys = {
+export const KEYS = {
   me: 'me',
   preferences: 'preferences',
   users: 'users',
   team: 'team',
   templates: 'templates',
   deletedMeetings: 'deletedMeetings',
-  // One key for every day, so that yesterday's copy serves a morning with no signal.
+  // This key has no date in it, so yesterday's entry still serves an offline start.
   upcoming: 'upcoming',
-  month: (month) => `month|${month}`,
-  occurrence: (id) => `occurrence|${id}`,
   openActionItems: 'openActionItems',
-  doneActionItems: (pages) => `doneActionItems|${pages}`,
-  search: (query) => `search|${query}`,
 };
 
-async function occurrencesBetween(api, from, to) {
-  return (await api.occurrences(from.toISOString(), to.toISOString())).occurrences;
+export const getMonthKey = (month) => `month|${month}`;
+export const getOccurrenceKey = (occurrenceId) => `occurrence|${occurrenceId}`;
+export const getDoneActionItemsKey = (pageCount) => `doneActionItems|${pageCount}`;
+export const getSearchKey = (query) => `search|${query}`;
+export const getKeyName = (key) => key.split('|', 1)[0];
+
+async function fetchOccurrences(api, from, to) {
+  return (await api.listOccurrences(from.toISOString(), to.toISOString())).occurrences;
 }
 
-async function doneActionItems(api, pages, cursor) {
-  const page = await api.myActionItems('done', cursor);
-  if (pages <= 1 || !page.nextCursor) return page;
-  const rest = await doneActionItems(api, pages - 1, page.nextCursor);
+async function fetchDoneActionItems(api, pageCount, cursor) {
+  const page = await api.listMyActionItems('done', cursor);
+  if (pageCount <= 1 || !page.nextCursor) return page;
+  const rest = await fetchDoneActionItems(api, pageCount - 1, page.nextCursor);
   return { ...rest, actionItems: [...page.actionItems, ...rest.actionItems] };
 }
 
 const FETCHERS = {
-  me: (api) => api.me(),
-  preferences: (api) => api.preferences(),
-  users: async (api) => (await api.users()).users,
-  team: (api) => api.team(),
-  templates: async (api) => (await api.templates()).templates,
-  deletedMeetings: async (api) => (await api.deletedMeetings()).meetings,
+  me: (api) => api.getMe(),
+  preferences: (api) => api.getPreferences(),
+  users: async (api) => (await api.listUsers()).users,
+  team: (api) => api.getTeam(),
+  templates: async (api) => (await api.listTemplates()).templates,
+  deletedMeetings: async (api) => (await api.listDeletedMeetings()).meetings,
   upcoming(api) {
     const today = dayjs().startOf('day');
-    return occurrencesBetween(api, today, today.add(UPCOMING_DAYS + 1, 'day'));
+    return fetchOccurrences(api, today, today.add(UPCOMING_DAYS + 1, 'day'));
   },
-  month: (api, month) => occurrencesBetween(api, dayjs(month), dayjs(month).add(1, 'month')),
-  occurrence: (api, id) => api.occurrence(id),
-  openActionItems: (api) => api.myActionItems('open'),
-  doneActionItems: (api, pages) => doneActionItems(api, Number(pages)),
-  search: (api, query) => api.search(query),
+  month: (api, month) => fetchOccurrences(api, dayjs(month), dayjs(month).add(1, 'month')),
+  occurrence: (api, occurrenceId) => api.getOccurrence(occurrenceId),
+  openActionItems: (api) => api.listMyActionItems('open'),
+  doneActionItems: (api, pageCount) => fetchDoneActionItems(api, Number(pageCount)),
+  search: async (api, query) => ({ ...(await api.searchMeetings(query)), query }),
 };
 
-export const nameOfKey = (key) => key.split('|', 1)[0];
-
-export function fetchKey(api, key) {
-  const name = nameOfKey(key);
+export function fetchByKey(api, key) {
+  const name = getKeyName(key);
   return FETCHERS[name](api, key.slice(name.length + 1));
 }

@@ -1,16 +1,16 @@
-let reporter = null;
+let sentryPromise = null;
 
-/** Sentry is large, so it is bundled only where a DSN is set, and then loads behind the app. */
+/** Sentry is large, so it is bundled only if a DSN is set, and is then loaded lazily. */
 export function startCrashReports() {
   if (process.env.EXPO_PUBLIC_SENTRY_DSN) {
-    reporter = import('./sentry').then(({ startSentry }) =>
+    sentryPromise = import('./sentry').then(({ startSentry }) =>
       startSentry(process.env.EXPO_PUBLIC_SENTRY_DSN),
     );
   }
 }
 
-/** For a fault in the app that was caught. An uncaught one is reported by itself. */
+/** Reports a caught `error`. Sentry's global handlers report uncaught ones. */
 export function reportCrash(error) {
   console.error(error);
-  reporter?.then((report) => report(error));
+  sentryPromise?.then((captureException) => captureException(error));
 }

@@ -1,42 +1,39 @@
-/** Dates as the device's zone and clock show them. A "day" is a calendar date, as YYYY-MM-DD. */
+/** Date formatting in the device's zone and clock format. A `day` is a YYYY-MM-DD string. */
 import dayjs from 'dayjs';
-import { USES_24_HOURS } from './region';
+import { USES_24_HOURS } from './locale';
 
-export const dayOf = (moment) => dayjs(moment).format('YYYY-MM-DD');
-export const addDays = (day, count) => dayOf(dayjs(day).add(count, 'day'));
-export const monthOf = (day) => day.slice(0, 7);
-export const addMonths = (day, count) => dayOf(dayjs(day).add(count, 'month'));
-export const endOf = ({ startAt, durationMin }) => Date.parse(startAt) + durationMin * 60_000;
-export const isComing = ({ startAt }) => Date.parse(startAt) > Date.now();
+export const toDay = (date) => dayjs(date).format('YYYY-MM-DD');
+export const toMonth = (day) => day.slice(0, 7);
+export const addDays = (day, count) => toDay(dayjs(day).add(count, 'day'));
+export const addMonths = (day, count) => toDay(dayjs(day).add(count, 'month'));
 
-const withYearIfOther = (pattern) => (moment) => {
-  const date = dayjs(moment);
-  return date.format(date.year() === dayjs().year() ? pattern : `${pattern} YYYY`);
-};
+export const getEndTime = ({ startAt, durationMin }) => Date.parse(startAt) + durationMin * 60_000;
+export const isUpcoming = ({ startAt }) => Date.parse(startAt) > Date.now();
 
-/** "7 Jan", "Thu 7 Jan" and "Thursday 7 January". */
-export const shortDate = withYearIfOther('D MMM');
-export const mediumDate = withYearIfOther('ddd D MMM');
-export const longDate = withYearIfOther('dddd D MMMM');
+/** Formats `date` with `pattern`, appending the year unless it is the current one. */
+function formatDate(date, pattern) {
+  const parsed = dayjs(date);
+  return parsed.format(parsed.year() === dayjs().year() ? pattern : `${pattern} YYYY`);
+}
 
-/** `['2:00', 'PM']`, or `['14:00']`. */
-export const timeParts = (moment) =>
-  dayjs(moment)
-    .format(USES_24_HOURS ? 'HH:mm' : 'h:mm A')
-    .split(' ');
+export const formatShortDate = (date) => formatDate(date, 'D MMM');
+export const formatMediumDate = (date) => formatDate(date, 'ddd D MMM');
+export const formatLongDate = (date) => formatDate(date, 'dddd D MMMM');
 
-export const timeText = (moment) => timeParts(moment).join(' ');
+export const formatTime = (date) => dayjs(date).format(USES_24_HOURS ? 'HH:mm' : 'h:mm A');
 
-/** "10:00–11:00 AM", or "11:30 AM–12:30 PM". */
-export function timeSpanText(occurrence) {
-  const [start, end] = [occurrence.startAt, endOf(occurrence)].map(timeParts);
-  return `${start[1] === end[1] ? start[0] : start.join(' ')}–${end.join(' ')}`;
+/** Returns "10:00–11:00 AM" or "11:30 AM–12:30 PM". */
+export function formatTimeRange(occurrence) {
+  const start = formatTime(occurrence.startAt);
+  const end = formatTime(getEndTime(occurrence));
+  const [startTime, startPeriod] = start.split(' ');
+  return `${end.endsWith(startPeriod) ? startTime : start}–${end}`;
 }
 
 export const isOverdue = ({ status, dueDate }, today) =>
   status === 'open' && Boolean(dueDate) && dueDate < today;
 
-export function dueText(dueDate, today) {
+export function formatDueDate(dueDate, today) {
   if (dueDate === today) return 'Due today';
-  return dueDate === addDays(today, 1) ? 'Due tomorrow' : `Due ${shortDate(dueDate)}`;
+  return dueDate === addDays(today, 1) ? 'Due tomorrow' : `Due ${formatShortDate(dueDate)}`;
 }

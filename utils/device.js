@@ -3,8 +3,9 @@ import NetInfo from '@react-native-community/netinfo';
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import * as SecureStore from 'expo-secure-store';
+import noop from 'lodash/noop';
 
-/** A store build is given its server. Under Expo Go the server answers at the bundler's host. */
+/** A store build sets EXPO_PUBLIC_API_URL. Under Expo Go the API is at the bundler's host. */
 export const SERVER_URL =
   process.env.EXPO_PUBLIC_API_URL?.replace(/(\/api)?\/*$/, '') ||
   `http://${Constants.expoConfig.hostUri}`;
@@ -14,21 +15,20 @@ NetInfo.configure({
   reachabilityTest: async ({ ok }) => ok,
 });
 
-const SECURE = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
-const nothingToWatch = () => () => {};
+const KEYCHAIN_OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
-/** What the stores need of a phone. It has one copy of the app, and its own screen lock. */
+/** The platform services that the stores use. A phone has one app instance and a screen lock. */
 export const device = {
   storage: AsyncStorage,
-  secrets: {
-    getItem: (key) => SecureStore.getItemAsync(key, SECURE),
-    setItem: (key, value) => SecureStore.setItemAsync(key, value, SECURE),
-    removeItem: (key) => SecureStore.deleteItemAsync(key, SECURE),
+  secureStorage: {
+    getItem: (key) => SecureStore.getItemAsync(key, KEYCHAIN_OPTIONS),
+    setItem: (key, value) => SecureStore.setItemAsync(key, value, KEYCHAIN_OPTIONS),
+    removeItem: (key) => SecureStore.deleteItemAsync(key, KEYCHAIN_OPTIONS),
   },
-  newId: randomUUID,
+  createId: randomUUID,
   watchNetwork: (listener) =>
     NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false)),
-  watchOtherTabs: nothingToWatch,
-  watchIdle: nothingToWatch,
-  exclusively: (name, task) => task(),
+  watchOtherTabs: () => noop,
+  watchIdle: () => noop,
+  runWithLock: (lockName, task) => task(),
 };

@@ -4,44 +4,47 @@ import throttle from 'lodash/throttle';
 
 export const SERVER_URL = window.location.origin;
 
-const LAST_ACTIVE = 'lastActive';
-const IDLE_CHECK_MS = 5000;
+const LAST_ACTIVE_KEY = 'lastActiveAt';
+const IDLE_CHECK_INTERVAL_MS = 5000;
 
-function listenTo(types, listener) {
-  const listening = new AbortController();
-  const options = { capture: true, passive: true, signal: listening.signal };
-  for (const type of types) window.addEventListener(type, listener, options);
-  return () => listening.abort();
+function addWindowListeners(eventTypes, listener) {
+  const controller = new AbortController();
+  const options = { capture: true, passive: true, signal: controller.signal };
+  for (const eventType of eventTypes) window.addEventListener(eventType, listener, options);
+  return () => controller.abort();
 }
 
-/** The last activity is stored, so that it counts across tabs, sleep and a closed browser. */
-function watchIdle({ since, limitMs }, onIdle) {
-  const isIdle = () => Date.now() - Math.max(since, localStorage.getItem(LAST_ACTIVE)) >= limitMs;
-  const check = () => isIdle() && onIdle();
-  const noteActivity = () => (isIdle() ? onIdle() : localStorage.setItem(LAST_ACTIVE, Date.now()));
+/** The last activity time is persisted, so the timeout spans tabs, sleep and browser restarts. */
+function watchIdle({ startedAt, timeoutMs }, onIdle) {
+  const isIdle = () =>
+    Date.now() - Math.max(startedAt, localStorage.getItem(LAST_ACTIVE_KEY)) >= timeoutMs;
+  const checkIdle = () => isIdle() && onIdle();
+  const recordActivity = () =>
+    isIdle() ? onIdle() : localStorage.setItem(LAST_ACTIVE_KEY, Date.now());
 
-  queueMicrotask(check);
-  const timer = setInterval(check, IDLE_CHECK_MS);
-  const stopListening = listenTo(
+  queueMicrotask(checkIdle);
+  const timer = setInterval(checkIdle, IDLE_CHECK_INTERVAL_MS);
+  const removeListeners = addWindowListeners(
     ['pointerdown', 'pointermove', 'keydown', 'input', 'wheel'],
-    throttle(noteActivity, IDLE_CHECK_MS, { trailing: false }),
+    throttle(recordActivity, IDLE_CHECK_INTERVAL_MS, { trailing: false }),
   );
   return () => {
     clearInterval(timer);
-    stopListening();
+    removeListeners();
   };
 }
 
-/** What the stores need of a browser. */
+/** The platform services that the stores use, in a browser. */
 export const device = {
   storage: AsyncStorage,
-  // Browsers have no secure store. The server's Content-Security-Policy guards this one.
-  secrets: AsyncStorage,
-  newId: randomUUID,
-  // NetInfo ignores these two events in Chromium, and so misses a connection's return.
-  watchNetwork: (listener) => listenTo(['online', 'offline'], () => listener(navigator.onLine)),
+  // Browsers have no secure store. The server's Content-Security-Policy protects localStorage.
+  secureStorage: AsyncStorage,
+  createId: randomUUID,
+  // In Chromium, NetInfo ignores these two events and so misses a reconnect.
+  watchNetwork: (listener) =>
+    addWindowListeners(['online', 'offline'], () => listener(navigator.onLine)),
   watchOtherTabs: (listener) =>
-    listenTo(['storage'], ({ key, newValue }) => key && listener(key, newValue)),
+    addWindowListeners(['storage'], ({ key, newValue }) => key && listener(key, newValue)),
   watchIdle,
-  exclusively: (name, task) => navigator.locks.request(name, task),
+  runWithLock: (lockName, task) => navigator.locks.request(lockName, task),
 };

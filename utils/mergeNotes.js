@@ -1,22 +1,22 @@
 import { diff3Merge, diffComm } from 'node-diff3';
 
-const linesOf = (text) => (text === '' ? [] : text.split('\n'));
+const splitLines = (text) => (text === '' ? [] : text.split('\n'));
 
-/** Keeps whatever either side wrote: common lines once, and no old line that one side replaced. */
-function keepBoth({ a: mine, o: original, b: theirs }) {
-  const isNew = (line) => !original.includes(line);
-  return diffComm(mine, theirs).flatMap(({ common, buffer1: onlyMine, buffer2: onlyTheirs }) => {
+/** Keeps every line that either side wrote: common lines once, and no replaced base line. */
+function resolveConflict({ a: localLines, o: baseLines, b: remoteLines }) {
+  const isNewLine = (line) => !baseLines.includes(line);
+  return diffComm(localLines, remoteLines).flatMap(({ common, buffer1: local, buffer2: remote }) => {
     if (common) return common;
-    const inOrder = isNew(onlyTheirs[0]) ? [onlyTheirs, onlyMine] : [onlyMine, onlyTheirs];
-    return inOrder.flat().filter(isNew);
+    const lines = isNewLine(remote[0]) ? [...remote, ...local] : [...local, ...remote];
+    return lines.filter(isNewLine);
   });
 }
 
-/** Merges two edits of `original` line by line. `clashed` says that both changed the same place. */
-export function mergeNotes(mine, original, theirs) {
-  const regions = diff3Merge(linesOf(mine), linesOf(original), linesOf(theirs));
+/** Three-way merges two edits of `base` by line. `hasConflict` is true if the edits overlap. */
+export function mergeNotes(local, base, remote) {
+  const regions = diff3Merge(splitLines(local), splitLines(base), splitLines(remote));
   return {
-    body: regions.flatMap(({ ok, conflict }) => ok ?? keepBoth(conflict)).join('\n'),
-    clashed: regions.some(({ conflict }) => conflict),
+    body: regions.flatMap(({ ok, conflict }) => ok ?? resolveConflict(conflict)).join('\n'),
+    hasConflict: regions.some(({ conflict }) => conflict),
   };
 }

@@ -5,10 +5,10 @@ const EVENT_FIELDS = ['event_id', 'timestamp', 'level', 'platform', 'release', '
 const FRAME_FIELDS = ['filename', 'function', 'lineno', 'colno', 'in_app'];
 
 /**
- * A report is rebuilt from the fields that cannot hold what people typed: the error's type and where
- * it was thrown. Its message is left out, since a parser's or a store's may quote a note.
+ * Rebuilds `event` from an allowlist of fields that cannot contain user input: the error type and
+ * stack frames. The message is dropped, because a parser or storage error may quote a note.
  */
-const withoutContent = (event) => ({
+const scrubEvent = (event) => ({
   ...pick(event, EVENT_FIELDS),
   exception: {
     values: event.exception.values.map(({ type, stacktrace }) => ({
@@ -18,16 +18,16 @@ const withoutContent = (event) => ({
   },
 });
 
-/** Starts the reports, and gives the function that makes one. */
+/** Initialises Sentry and returns its `captureException`. */
 export function startSentry(dsn) {
   Sentry.init({
     dsn,
-    // The native layer would send its own reports past `beforeSend`.
+    // Events from the native SDK would bypass `beforeSend`.
     enableNative: false,
     enableAutoSessionTracking: false,
     sendClientReports: false,
     maxBreadcrumbs: 0,
-    beforeSend: (event) => (event.exception ? withoutContent(event) : null),
+    beforeSend: (event) => (event.exception ? scrubEvent(event) : null),
   });
   return Sentry.captureException;
 }

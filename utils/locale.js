@@ -5,4 +5,4 @@ const [{ uses24hourClock, firstWeekday }] = getCalendars();
 export const USES_24_HOURS = Boolean(uses24hourClock);
 /** 0 is Sunday. */
 export const FIRST_WEEKDAY = (firstWeekday ?? 1) - 1;
-export const deviceTimeZone = () => getCalendars()[0].timeZone;
+export const getDeviceTimeZone = () => getCalendars()[0].timeZone;

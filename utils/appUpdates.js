@@ -1,0 +1,2 @@
+/** A native build is updated by its app store, so there is nothing to watch. */
+export function watchAppUpdates() {}

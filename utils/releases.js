@@ -1,2 +1,0 @@
-/** A phone takes a new release from its store. */
-export function watchForRelease() {}
