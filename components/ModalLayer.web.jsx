@@ -1,0 +1,31 @@
+import { useLayoutEffect, useRef } from 'react';
+
+/** Presents `children` in a modal <dialog>, which traps focus and restores it on close. */
+export function ModalLayer({ label, onDismiss, children }) {
+  const dialogRef = useRef(null);
+
+  useLayoutEffect(() => {
+    const dialog = dialogRef.current;
+    dialog.showModal();
+    // React's autoFocus runs before showModal, while the input is still hidden.
+    dialog.querySelector('[data-autofocus]')?.focus();
+    return () => dialog.close();
+  }, []);
+
+  function handleCancel(event) {
+    event.preventDefault();
+    onDismiss();
+  }
+
+  return (
+    <dialog
+      ref={dialogRef}
+      aria-label={label}
+      onCancel={handleCancel}
+      // Chromium force-closes on a second Escape unless the keydown itself is prevented.
+      onKeyDownCapture={(event) => event.key === 'Escape' && handleCancel(event)}
+    >
+      {children}
+    </dialog>
+  );
+}

@@ -1,0 +1,29 @@
+import { View } from 'react-native';
+import { Text } from './Text';
+
+/** `detail` is a string or an element, shown opposite the title. */
+export function SectionHeader({ title, detail }) {
+  return (
+    <View className="flex-row flex-wrap items-center justify-between gap-x-3 px-0.5 pb-2.5 pt-6">
+      <Text variant="eyebrow" tone="muted" headingLevel={2} className="shrink py-0.5">
+        {title}
+      </Text>
+      {typeof detail === 'string' ? (
+        <Text variant="small" tone="muted" className="shrink">
+          {detail}
+        </Text>
+      ) : (
+        detail
+      )}
+    </View>
+  );
+}
+
+export function Section({ title, detail, children }) {
+  return (
+    <View role="region" aria-label={title}>
+      <SectionHeader title={title} detail={detail} />
+      {children}
+    </View>
+  );
+}
