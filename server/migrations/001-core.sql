@@ -21,17 +21,18 @@ CREATE TABLE signInCodes (
   id INTEGER PRIMARY KEY,
   email TEXT NOT NULL,
   codeHash TEXT NOT NULL,
-  expiresAt INTEGER NOT NULL
+  expiresAt INTEGER NOT NULL,
+  isUsed INTEGER NOT NULL DEFAULT 0
 ) STRICT;
 
--- One row for each use of something rationed, so that a restart resets no count.
-CREATE TABLE allowanceUses (
+-- One row for each use of a quota and each failed sign-in. `subject` is an address or a user id.
+CREATE TABLE quotaUses (
   kind TEXT NOT NULL,
   subject TEXT NOT NULL,
   usedAt INTEGER NOT NULL
 ) STRICT;
-CREATE INDEX allowanceUsesBySubject ON allowanceUses (kind, subject, usedAt);
-CREATE INDEX allowanceUsesByAge ON allowanceUses (usedAt);
+CREATE INDEX quotaUsesBySubject ON quotaUses (kind, subject, usedAt);
+CREATE INDEX quotaUsesByAge ON quotaUses (usedAt);
 
 CREATE TABLE meetingSeries (
   id TEXT PRIMARY KEY,
@@ -45,26 +46,24 @@ CREATE TABLE meetingSeries (
   monthlyBy TEXT NOT NULL,
   recurrenceUntil TEXT,
   timeZone TEXT NOT NULL,
-  -- The current pattern: slot `anchorSlot` starts at `anchorAt`, which reads `anchorWall` on the
-  -- zone's clocks. Slots before `firstSlot` are no longer computed.
-  patternNo INTEGER NOT NULL,
+  -- The current recurrence pattern, a numbered sequence of slots: slot `anchorSlot` starts at
+  -- `anchorWallTime` in `timeZone`. Slots below `firstSlot` exist only as rows of `occurrences`.
+  patternVersion INTEGER NOT NULL,
   anchorSlot INTEGER NOT NULL,
-  anchorAt INTEGER NOT NULL,
-  anchorWall INTEGER NOT NULL,
+  anchorWallTime INTEGER NOT NULL,
   firstSlot INTEGER NOT NULL,
-  -- No occurrence starts outside this span, so a listing can pass over the series that are history.
-  spanFrom INTEGER NOT NULL,
-  spanTo INTEGER NOT NULL,
+  -- The highest integer sortKey assigned to an agenda item of this series.
   lastSortKey INTEGER NOT NULL DEFAULT 0,
   deletedAt INTEGER
 ) STRICT;
-CREATE INDEX meetingSeriesBySpan ON meetingSeries (spanTo, spanFrom, id) WHERE deletedAt IS NULL;
+CREATE INDEX recurringSeriesByEndDate ON meetingSeries (coalesce(recurrenceUntil, '9999'), id)
+  WHERE recurrence <> 'none' AND deletedAt IS NULL;
 CREATE INDEX meetingSeriesByOrganiser ON meetingSeries (organiserId, deletedAt);
 
 CREATE TABLE occurrences (
   id TEXT PRIMARY KEY,
   seriesId TEXT NOT NULL REFERENCES meetingSeries,
-  -- The slot of the current pattern that this row stands in for, if any.
+  -- The slot of the current pattern that this row replaces, or NULL if the pattern excludes it.
   slot INTEGER,
   originalStart INTEGER NOT NULL,
   originalDuration INTEGER NOT NULL,
@@ -75,12 +74,13 @@ CREATE TABLE occurrences (
   -- '' means that this occurrence has no location, though its series has one.
   overrideLocation TEXT,
   cancelled INTEGER NOT NULL,
-  -- 1 once someone has written to it; 0 while it is stored only to hold its time.
+  -- 1 after a user has written to it; 0 if the row exists only to preserve its time.
   touched INTEGER NOT NULL,
   startAt INTEGER GENERATED ALWAYS AS (coalesce(overrideStart, originalStart)) STORED,
   UNIQUE (seriesId, slot)
 ) STRICT;
 CREATE INDEX occurrencesBySeries ON occurrences (seriesId, startAt, id);
+CREATE INDEX occurrencesByStart ON occurrences (startAt, seriesId);
 
 CREATE TABLE participants (
   id INTEGER PRIMARY KEY,
@@ -118,7 +118,7 @@ CREATE TABLE agendaItems (
 CREATE INDEX agendaItemsBySeries ON agendaItems (seriesId, occurrenceId, folded);
 CREATE INDEX agendaItemsByCopy ON agendaItems (carriedToItemId) WHERE carriedToItemId IS NOT NULL;
 
--- What became of an agenda item on one occurrence: its tick and its outcome.
+-- The done state and outcome of an agenda item on one occurrence. No row means neither.
 CREATE TABLE agendaRecords (
   occurrenceId TEXT NOT NULL REFERENCES occurrences,
   itemId TEXT NOT NULL REFERENCES agendaItems ON DELETE CASCADE,
