@@ -1,37 +1,62 @@
-import { once } from 'node:events';
 import http from 'node:http';
+import { setTimeout as delay } from 'node:timers/promises';
 import express from 'express';
-import { apiRouter } from './api/apiRouter.js';
 import { createApi } from './api/createApi.js';
-import { createEvents } from './events.js';
+import { createApiRouter } from './api/createApiRouter.js';
+import { createNightlyBackups } from './backups/nightly.js';
+import { createEventBus } from './events.js';
+import { deleteFeed } from './feed/feeds.js';
+import { createJobs } from './jobs.js';
+import { attachLiveUpdates } from './live/liveUpdates.js';
 import { createRequestLogger } from './log.js';
-import { codeMail } from './mail/codeMail.js';
+import { createMailWorker } from './mail/mailWorker.js';
+import { deleteRecipientMails } from './mail/outbox.js';
+import { registerNoticeListeners } from './notices/listeners.js';
 import { routes } from './routes.js';
 import { createSecurityHeaders } from './web/securityHeaders.js';
 import { serveWebApp } from './web/webApp.js';
 
-/** `admits(call, email)`, if given, replaces the rule for which new addresses may sign in. */
-export function createServer({ db, mailer, clock, settings, log, admits }) {
-  const events = createEvents(log);
-  const api = createApi({ db, clock, settings, log, events, admits });
+const SHUTDOWN_TIMEOUT_MS = 3000;
 
-  events.afterCommit('codeIssued', ({ email, code }) => {
-    mailer
-      .send({ to: email, ...codeMail({ code, settings }) })
-      .catch((error) => log.error({ err: error }, 'a sign-in code could not be mailed'));
+/**
+ * Assembles the server from its dependencies. The caller listens on `httpServer` and then calls
+ * `startJobs`. `isAddressAllowed(context, email)`, if given, replaces the sign-in rule.
+ */
+export function createServer({ db, mailer, clock, settings, log, isAddressAllowed }) {
+  const events = createEventBus(log);
+  const backups = createNightlyBackups({ db, clock, settings, log });
+  const api = createApi({ db, clock, settings, log, events, backups, isAddressAllowed });
+  const mailWorker = createMailWorker({ api, db, mailer, clock, settings, log });
+  const { runJob, startJobs, stopJobs } = createJobs({ api, mailWorker, backups, log });
+
+  registerNoticeListeners(events);
+  events.onAfterCommit('mailEnqueued', mailWorker.flushOutbox);
+  events.onAfterCommit('codeIssued', mailWorker.sendSignInCode);
+  events.onBeforeCommit('userDeactivated', ({ user }, context) => {
+    deleteFeed(context, user.id);
+    deleteRecipientMails(context, user.email);
   });
 
   const app = express()
+    // In any other `env`, Express's default error handler sends the stack trace to the client.
+    .set('env', 'production')
     .set('trust proxy', settings.trustProxy)
     .set('etag', false)
     .use(createRequestLogger(log), createSecurityHeaders(settings))
-    .use('/api', apiRouter({ api, routes, log }))
+    .use('/api', createApiRouter({ api, routes, log }))
     .use(serveWebApp(settings.webRoot));
   const httpServer = http.createServer(app);
+  const io = attachLiveUpdates(httpServer, { api, events, log });
 
-  return {
-    httpServer,
-    startJobs() {},
-    close: () => once(httpServer.close(), 'close'),
-  };
+  /** Waits up to SHUTDOWN_TIMEOUT_MS for the requests and mails in flight. */
+  async function close() {
+    stopJobs();
+    const timeout = delay(SHUTDOWN_TIMEOUT_MS, null, { ref: false });
+    // io.close() also closes httpServer.
+    await Promise.race([io.close(), timeout]);
+    httpServer.closeAllConnections();
+    await Promise.race([mailWorker.stop(), timeout]);
+  }
+
+  return { httpServer, startJobs, runJob, close };
 }

@@ -26,7 +26,7 @@ async function startServer(log) {
     log.info({ file }, 'backup created before migration');
   }
   const db = await annotateError('DATABASE_FILE', () =>
-    openDatabase(databaseFile, { beforeMigrating: createUpgradeBackup }),
+    openDatabase(databaseFile, { onBeforeMigration: createUpgradeBackup }),
   );
 
   const server = createServer({ db, mailer: createSmtpMailer(settings), clock, settings, log });

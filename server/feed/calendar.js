@@ -1,20 +1,21 @@
 import ical from 'ical-generator';
-import { listForUser } from '../occurrences/timeline.js';
+import { listUserOccurrences } from '../occurrences/queries.js';
 import { DAY_MS, MINUTE_MS } from '../time.js';
-import { occurrenceUrl } from '../web/links.js';
+import { getOccurrenceLink } from '../web/links.js';
 
-const DAYS_BACK = 90;
-const DAYS_AHEAD = 365;
-const REFRESH_SECONDS = 3600;
+const PAST_RANGE_MS = 90 * DAY_MS;
+const FUTURE_RANGE_MS = 365 * DAY_MS;
+const REFRESH_INTERVAL_SECONDS = 3600;
 
-function toEvent({ settings, now }, { id, title, location, startAt, durationMin, cancelled }) {
-  const url = occurrenceUrl(settings, id);
+function toCalendarEvent({ settings, now }, occurrence) {
+  const { id, title, location, startAt, durationMin, cancelled } = occurrence;
+  const { url } = getOccurrenceLink(settings, id);
   return {
     id,
     stamp: new Date(now),
     start: new Date(startAt),
     end: new Date(startAt + durationMin * MINUTE_MS),
-    // Not every calendar shows an event's status or its URL, so both are also given as text.
+    // Some calendar clients display neither STATUS nor URL, so both are repeated as text.
     summary: cancelled ? `Cancelled: ${title}` : title,
     status: cancelled ? 'CANCELLED' : 'CONFIRMED',
     description: `Open in Vestry: ${url}`,
@@ -24,21 +25,17 @@ function toEvent({ settings, now }, { id, title, location, startAt, durationMin,
 }
 
 /**
- * A user's meetings as iCalendar text. Each occurrence is an event of its own in UTC, because
- * calendars disagree about what a recurrence rule means at the end of a month.
+ * Renders the occurrences of `userId` as iCalendar text. Each is a separate UTC event, because
+ * calendar clients interpret an RRULE differently at the end of a month.
  */
-export function writeCalendar(call, userId) {
-  const { now } = call;
-  const occurrences = listForUser(
-    call,
-    userId,
-    now - DAYS_BACK * DAY_MS,
-    now + DAYS_AHEAD * DAY_MS,
-  );
+export function renderCalendar(context, userId) {
+  const from = context.now - PAST_RANGE_MS;
+  const to = context.now + FUTURE_RANGE_MS;
+  const occurrences = listUserOccurrences(context, userId, from, to);
   return ical({
     name: 'Vestry',
     prodId: { company: 'Vestry', product: 'Meetings', language: 'EN' },
-    ttl: REFRESH_SECONDS,
-    events: occurrences.map((occurrence) => toEvent(call, occurrence)),
+    ttl: REFRESH_INTERVAL_SECONDS,
+    events: occurrences.map((occurrence) => toCalendarEvent(context, occurrence)),
   }).toString();
 }

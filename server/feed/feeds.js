@@ -1,13 +1,13 @@
 import { hash, randomBytes } from 'node:crypto';
 
-/** Gives the secret of a new feed, which replaces any before it. Only its hash is kept. */
-export function startFeed({ db }, userId) {
+/** Replaces any existing feed of `userId` and returns the new secret. Only its hash is stored. */
+export function createFeed({ db }, userId) {
   const secret = randomBytes(32).toString('base64url');
   db.run('REPLACE INTO calendarFeeds VALUES (?, ?)', userId, hash('sha256', secret));
   return secret;
 }
 
-export const endFeed = ({ db }, userId) =>
+export const deleteFeed = ({ db }, userId) =>
   db.run('DELETE FROM calendarFeeds WHERE userId = ?', userId);
 
 export const hasFeed = ({ db }, userId) =>

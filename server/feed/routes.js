@@ -1,33 +1,34 @@
 import { NotFoundError } from '../api/errors.js';
-import { writeCalendar } from './calendar.js';
-import { endFeed, findFeedOwnerId, startFeed } from './feeds.js';
+import { renderCalendar } from './calendar.js';
+import { createFeed, deleteFeed, findFeedOwnerId } from './feeds.js';
 
 export const feedRoutes = [
   {
     method: 'POST',
     path: '/me/calendar-feed',
-    handle: (call) => ({
-      url: `${call.settings.publicUrl}/api/calendar/${startFeed(call, call.user.id)}.ics`,
-    }),
+    handle(context) {
+      const secret = createFeed(context, context.user.id);
+      return { url: `${context.settings.publicUrl}/api/calendar/${secret}.ics` };
+    },
   },
   {
     method: 'DELETE',
     path: '/me/calendar-feed',
-    handle(call) {
-      endFeed(call, call.user.id);
+    handle(context) {
+      deleteFeed(context, context.user.id);
       return { url: null };
     },
   },
   {
     method: 'GET',
     path: '/calendar/:secret.ics',
-    // A calendar program cannot sign in, so the address itself is the key.
+    // A calendar client cannot send a bearer token, so `secret` is the credential.
     isPublic: true,
     headers: { 'Content-Type': 'text/calendar; charset=utf-8' },
-    handle(call) {
-      const userId = findFeedOwnerId(call, call.params.secret);
+    handle(context) {
+      const userId = findFeedOwnerId(context, context.params.secret);
       if (!userId) throw new NotFoundError('calendar address');
-      return writeCalendar(call, userId);
+      return renderCalendar(context, userId);
     },
   },
 ];

@@ -1,22 +1,21 @@
 import { Server } from 'socket.io';
-import { listParticipants } from '../access/participants.js';
+import { listParticipantIds } from '../access/participants.js';
 import { UnauthorizedError } from '../api/errors.js';
-import { isSessionLive } from '../users/sessions.js';
+import { isSessionValid } from '../users/sessions.js';
 
 /**
- * Tells open apps what to refresh, and never what changed: they read that through the API, under
- * its rules. Nobody subscribes to anything, so who hears an update is decided as it is sent.
+ * Attaches the live update server to `httpServer`. An update names the data to refetch and contains
+ * none of it. There are no subscriptions: recipients are authorised each time an update is sent.
  */
-export function serveLiveUpdates(httpServer, { api, events, log }) {
+export function attachLiveUpdates(httpServer, { api, events, log }) {
   const io = new Server(httpServer, {
     path: '/api/live',
     transports: ['websocket'],
     serveClient: false,
-    // An app sends nothing but its token.
+    // A client sends only its token.
     maxHttpBufferSize: 1000,
     connectTimeout: 10_000,
   });
-  const sockets = () => [...io.of('/').sockets.values()];
 
   io.use((socket, next) => {
     try {
@@ -24,41 +23,48 @@ export function serveLiveUpdates(httpServer, { api, events, log }) {
       next(socket.data.session ? undefined : new UnauthorizedError());
     } catch (error) {
       log.error({ err: error }, 'live connection failed');
-      // Unlike a refusal, a dropped connection makes the app try again.
+      // The client reconnects after a closed transport, but not after next(error).
       socket.conn.close();
     }
   });
 
-  const toldByCall = new WeakMap();
+  const listSockets = () => [...io.of('/').sockets.values()];
+  const listUserSockets = (userIds) =>
+    listSockets().filter(({ data }) => userIds.includes(data.session.user.id));
 
-  /** Sends an update to the users whom `hears` picks, once however often one call repeats it. */
-  function tell(call, update, hears) {
-    const told = toldByCall.get(call) ?? new Set();
-    toldByCall.set(call, told);
-    for (const socket of sockets().filter(({ data }) => hears(data.session.user.id))) {
+  // A request can emit the same event several times, but a socket receives each update once.
+  const sentKeysByContext = new WeakMap();
+
+  function sendUpdate(context, sockets, update) {
+    const sentKeys = sentKeysByContext.get(context) ?? new Set();
+    sentKeysByContext.set(context, sentKeys);
+    for (const socket of sockets) {
       const key = socket.id + JSON.stringify(update);
-      if (told.has(key)) continue;
-      told.add(key);
-      if (isSessionLive(call, socket.data.session.tokenHash)) socket.emit('changed', update);
+      if (sentKeys.has(key)) continue;
+      sentKeys.add(key);
+      if (isSessionValid(context, socket.data.session.tokenHash)) socket.emit('changed', update);
       else socket.disconnect(true);
     }
   }
 
-  events.onAfterCommit('meetingChanged', ({ seriesId, userIds = [] }, call) => {
-    const inside = new Set(listParticipants(call, seriesId).map(({ id }) => id));
-    tell(call, { topic: 'meeting', seriesId }, (id) => inside.has(id));
-    // Someone outside the meeting learns only that their own lists have changed.
-    tell(call, { topic: 'access' }, (id) => userIds.includes(id) && !inside.has(id));
+  events.onAfterCommit('meetingChanged', ({ seriesId, userIds = [] }, context) => {
+    const participantIds = listParticipantIds(context, seriesId);
+    sendUpdate(context, listUserSockets(participantIds), { topic: 'meeting', seriesId });
+    // An affected non-participant is told to refetch their own lists, without the seriesId.
+    const nonParticipantIds = userIds.filter((id) => !participantIds.includes(id));
+    sendUpdate(context, listUserSockets(nonParticipantIds), { topic: 'access' });
   });
-  events.onAfterCommit('noteSaved', ({ occurrenceId, ownerId }, call) => {
-    tell(call, { topic: 'note', occurrenceId }, (id) => id === ownerId);
+  events.onAfterCommit('noteSaved', ({ occurrenceId, ownerId }, context) => {
+    sendUpdate(context, listUserSockets([ownerId]), { topic: 'note', occurrenceId });
   });
-  events.onAfterCommit('templatesChanged', ({ ownerId }, call) => {
-    tell(call, { topic: 'templates' }, (id) => id === ownerId);
+  events.onAfterCommit('templatesChanged', ({ ownerId }, context) => {
+    sendUpdate(context, listUserSockets([ownerId]), { topic: 'templates' });
   });
-  events.onAfterCommit('userChanged', (fact, call) => tell(call, { topic: 'users' }, () => true));
+  events.onAfterCommit('userChanged', (payload, context) => {
+    sendUpdate(context, listSockets(), { topic: 'users' });
+  });
   events.onAfterCommit('sessionsEnded', ({ tokenHashes }) => {
-    for (const socket of sockets()) {
+    for (const socket of listSockets()) {
       if (tokenHashes.includes(socket.data.session.tokenHash)) socket.disconnect(true);
     }
   });

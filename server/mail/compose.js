@@ -1,8 +1,12 @@
-import { letterHtml, letterText } from '../../domain/letter.js';
+import { renderDocumentHtml, renderDocumentText } from '../../domain/document.js';
 
-/** A letter under the church's masthead, as the `{ subject, text, html }` that a mailer takes. */
-export function composeMail(letter, { publicUrl, churchName }) {
+/** Renders `document`, with the sender's header, as a mailer's `{ subject, text, html }`. */
+export function composeMail(document, { publicUrl, churchName }) {
   const name = churchName ? `Vestry · ${churchName}` : 'Vestry';
-  const headed = { ...letter, masthead: { name, iconUrl: `${publicUrl}/icon-192.png` } };
-  return { subject: letter.subject, text: letterText(headed), html: letterHtml(headed) };
+  const mailDocument = { ...document, header: { name, iconUrl: `${publicUrl}/icon-192.png` } };
+  return {
+    subject: document.subject,
+    text: renderDocumentText(mailDocument),
+    html: renderDocumentHtml(mailDocument),
+  };
 }

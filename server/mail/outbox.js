@@ -1,40 +1,42 @@
 /**
- * Every mail but the sign-in code waits here until the mail server takes it. One person's mails
- * fall due together and leave in order, so "moved to 10:00" never arrives after "moved to 11:00".
+ * The transactional outbox for every mail except sign-in codes. A recipient's pending mails share
+ * one `nextAttemptAt` and are sent in queue order, so a retry cannot reorder two notices.
  */
 import { randomUUID } from 'node:crypto';
-import { DAY_MS, MINUTE_MS } from '../time.js';
-import { spend } from '../users/allowances.js';
+import { DAY_MS, MINUTE_MS, SECOND_MS } from '../time.js';
+import { consumeQuota } from '../users/quotas.js';
 import { composeMail } from './compose.js';
 
-const FIRST_PAUSE = 2000;
-const LONGEST_PAUSE = 15 * MINUTE_MS;
-const REFUSALS_KEPT = 30 * DAY_MS;
+const INITIAL_BACKOFF_MS = 2 * SECOND_MS;
+const MAX_BACKOFF_MS = 15 * MINUTE_MS;
+const FAILED_MAIL_RETENTION_MS = 30 * DAY_MS;
 
-const reschedule = ({ db }, recipient, at) =>
+const rescheduleMails = ({ db }, recipient, nextAttemptAt) =>
   db.run(
-    'UPDATE outbox SET nextAttemptAt = :at WHERE recipient = :recipient AND nextAttemptAt <> :at',
-    { at, recipient },
+    'UPDATE outbox SET nextAttemptAt = ? WHERE recipient = ? AND nextAttemptAt IS NOT NULL',
+    nextAttemptAt,
+    recipient,
   );
 
-/** Writes one mail for each address in `to`, counted against the user who caused it, if any did. */
-export function queueMail(call, { kind, to, letter, invitationId = null }) {
-  const mail = { kind, invitationId, now: call.now, ...composeMail(letter, call.settings) };
-  for (const recipient of to) {
-    if (call.user) spend(call, 'mail', call.user.id);
-    reschedule(call, recipient, 0);
-    call.db.run(
+/** Inserts one mail per address in `recipients`, charged to the quota of `context.user`, if any. */
+export function enqueueMail(context, { kind, recipients, document, invitationId = null }) {
+  const { db, now, user, settings } = context;
+  const mail = { kind, invitationId, now, ...composeMail(document, settings) };
+  for (const recipient of recipients) {
+    if (user) consumeQuota(context, 'mail', user.id);
+    rescheduleMails(context, recipient, 0);
+    db.run(
       `INSERT INTO outbox
          (id, recipient, kind, invitationId, createdAt, nextAttemptAt, subject, text, html)
        VALUES (:id, :recipient, :kind, :invitationId, :now, 0, :subject, :text, :html)`,
       { ...mail, id: randomUUID(), recipient },
     );
   }
-  call.emit('mailQueued');
+  context.emit('mailEnqueued');
 }
 
-/** The oldest due mail of `count` people. An invitation waits while its meeting is deleted. */
-export const listDueMails = ({ db, now }, count) =>
+/** Returns each recipient's oldest due mail, except invitations to a deleted series. */
+export const listDueMails = ({ db, now }, limit) =>
   db.all(
     `SELECT id, recipient AS "to", kind, invitationId, subject, text, html FROM outbox
      WHERE rowid IN (
@@ -43,50 +45,53 @@ export const listDueMails = ({ db, now }, count) =>
        LEFT JOIN meetingSeries ON meetingSeries.id = meetingSeriesId
        WHERE nextAttemptAt <= ? AND deletedAt IS NULL
        GROUP BY recipient)
-     ORDER BY rowid LIMIT ?`,
+     ORDER BY attempts, rowid LIMIT ?`,
     now,
-    count,
+    limit,
   );
 
-export const removeMail = ({ db }, { id }) => db.run('DELETE FROM outbox WHERE id = ?', id);
+export const deleteMail = ({ db }, id) => db.run('DELETE FROM outbox WHERE id = ?', id);
 
-/** After a failure that may pass. Each pause is twice the one before. */
-export function postponeMail(call, { to }, error) {
-  const attempts = call.db.getColumn(
+/** Applies exponential backoff to every pending mail of the recipient of `mail`. */
+export function recordTransientFailure(context, mail, errorMessage) {
+  const attemptCounts = context.db.getColumn(
     `UPDATE outbox SET attempts = attempts + 1, error = ?
      WHERE recipient = ? AND nextAttemptAt IS NOT NULL RETURNING attempts`,
-    error,
-    to,
+    errorMessage,
+    mail.to,
   );
-  const pause = FIRST_PAUSE * 2 ** (Math.min(...attempts) - 1);
-  reschedule(call, to, call.now + Math.min(pause, LONGEST_PAUSE));
+  const backoffMs = INITIAL_BACKOFF_MS * 2 ** (Math.min(...attemptCounts) - 1);
+  rescheduleMails(context, mail.to, context.now + Math.min(backoffMs, MAX_BACKOFF_MS));
 }
 
-/** After a refusal for good. The mail stays for a while, for the administrators to see. */
-export function giveUpMail({ db, emit }, { id, invitationId }, error) {
+/** Stops the retries of `mail`. Its row is retained for `listFailingMails`. */
+export function recordPermanentFailure({ db, emit }, mail, errorMessage) {
   db.run(
     'UPDATE outbox SET attempts = attempts + 1, error = ?, nextAttemptAt = NULL WHERE id = ?',
-    error,
-    id,
+    errorMessage,
+    mail.id,
   );
   const seriesId = db.getValue(
     'UPDATE invitations SET mailError = ? WHERE id = ? RETURNING meetingSeriesId',
-    error,
-    invitationId,
+    errorMessage,
+    mail.invitationId,
   );
   if (seriesId) emit('meetingChanged', { seriesId });
 }
 
-export const makeAllMailDue = ({ db }) =>
+export const resetBackoff = ({ db }) =>
   db.run('UPDATE outbox SET nextAttemptAt = 0 WHERE nextAttemptAt > 0');
 
-export const forgetOldRefusals = ({ db, now }) =>
-  db.run('DELETE FROM outbox WHERE nextAttemptAt IS NULL AND createdAt < ?', now - REFUSALS_KEPT);
+export const deleteExpiredFailures = ({ db, now }) =>
+  db.run(
+    'DELETE FROM outbox WHERE nextAttemptAt IS NULL AND createdAt < ?',
+    now - FAILED_MAIL_RETENTION_MS,
+  );
 
-export const discardMailTo = ({ db }, recipient) =>
+export const deleteRecipientMails = ({ db }, recipient) =>
   db.run('DELETE FROM outbox WHERE recipient = ?', recipient);
 
-/** Without their subjects, since administrators have no access to other people's meetings. */
+/** Omits the subject, because an administrator has no access to other users' meetings. */
 export const listFailingMails = ({ db }) =>
   db
     .all(

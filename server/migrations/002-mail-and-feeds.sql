@@ -1,13 +1,13 @@
--- Mail that the mail server has not taken yet, in the order it was written.
+-- Mail that the SMTP server has not accepted yet. The rowid gives the queue order.
 CREATE TABLE outbox (
   id TEXT PRIMARY KEY,
   recipient TEXT NOT NULL,
   kind TEXT NOT NULL,
-  -- Withdrawing an invitation takes its mail back.
+  -- Withdrawing an invitation deletes its unsent mail.
   invitationId TEXT REFERENCES invitations ON DELETE CASCADE,
   createdAt INTEGER NOT NULL,
   attempts INTEGER NOT NULL DEFAULT 0,
-  -- NULL once it has been refused for good.
+  -- 0 means immediately. NULL means never, after a permanent failure.
   nextAttemptAt INTEGER,
   error TEXT,
   subject TEXT NOT NULL,
@@ -16,11 +16,13 @@ CREATE TABLE outbox (
 ) STRICT;
 CREATE INDEX outboxByRecipient ON outbox (recipient, nextAttemptAt);
 
--- One row: every reminder that fell due up to this instant has been put in the outbox.
-CREATE TABLE reminderProgress (
-  id INTEGER PRIMARY KEY CHECK (id = 1),
-  upTo INTEGER NOT NULL
+-- A single row. Every reminder scheduled at or before `processedUntil` has been handled.
+CREATE TABLE reminderCheckpoint (
+  processedUntil INTEGER NOT NULL
 ) STRICT;
+INSERT INTO reminderCheckpoint VALUES (0);
+
+CREATE INDEX actionItemsByDueDate ON actionItems (dueDate) WHERE status = 'open';
 
 CREATE TABLE reminderOptOuts (
   userId TEXT PRIMARY KEY REFERENCES users

@@ -1,6 +1,13 @@
-/** URLs of app screens, for mails and the calendar feed. None contains a credential. */
+/** Links to app screens, as a document's `{ label, url }`. No URL contains a credential. */
 
-export const getOccurrenceUrl = ({ publicUrl }, occurrenceId) =>
-  `${publicUrl}/meetings/${occurrenceId}`;
+export const getHomeLink = ({ publicUrl }) => ({ label: 'Open Vestry', url: `${publicUrl}/` });
 
-export const getActionItemsUrl = ({ publicUrl }) => `${publicUrl}/action-items`;
+export const getOccurrenceLink = ({ publicUrl }, occurrenceId) => ({
+  label: 'Open the meeting',
+  url: `${publicUrl}/meetings/${occurrenceId}`,
+});
+
+export const getActionItemsLink = ({ publicUrl }) => ({
+  label: 'Open my action items',
+  url: `${publicUrl}/action-items`,
+});
