@@ -12,11 +12,11 @@ export const ADMIN_EMAIL = 'admin@stmarks.example';
 export const STAFF_DOMAIN = 'stmarks.example';
 
 /**
- * Spawns `script`, a path relative to the project root, with `env` as its whole environment.
+ * Spawns `script`, resolved against the project root, with `env` as its whole environment.
  * `exited` resolves to `{ code, output }`, where `output` is stdout and stderr combined.
  */
 export function spawnScript(script, { cwd, env }) {
-  const child = spawn(process.execPath, [path.join(PROJECT_ROOT, script)], { cwd, env });
+  const child = spawn(process.execPath, [path.resolve(PROJECT_ROOT, script)], { cwd, env });
   const run = { child, output: '' };
   for (const stream of [child.stdout, child.stderr]) {
     stream.setEncoding('utf8').on('data', (text) => (run.output += text));
@@ -26,7 +26,7 @@ export function spawnScript(script, { cwd, env }) {
 }
 
 /** Resolves once a spawned script has printed `text` to stdout, and rejects if it exits first. */
-export const waitForOutput = (run, text) =>
+const waitForOutput = (run, text) =>
   new Promise((resolve, reject) => {
     run.child.stdout.on('data', function checkOutput() {
       if (!run.output.includes(text)) return;
@@ -90,8 +90,18 @@ export async function startServerProcess({ smtp, env: envOverrides = {} }) {
     stop: () => sendSignal('SIGTERM'),
     kill: () => sendSignal('SIGKILL'),
     restart: () => sendSignal('SIGTERM').then(start),
+    waitForOutput: (text) => waitForOutput(runs.at(-1), text),
     getOutput: () => runs.map((run) => run.output).join(''),
     /** Kills the process and deletes its data. */
     close,
   };
+}
+
+/** Starts an SMTP server and a server process, and stops both when the test `t` ends. */
+export async function startTestProcess(t) {
+  const smtp = await startSmtpServer();
+  t.after(smtp.stop);
+  const server = await startServerProcess({ smtp });
+  t.after(server.close);
+  return { smtp, server };
 }
