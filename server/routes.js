@@ -1,3 +1,13 @@
+import { accountRoutes } from './accounts/routes.js';
+import { actionItemRoutes } from './actions/routes.js';
+import { authRoutes } from './auth/routes.js';
+import { exportRoutes } from './export/routes.js';
+import { invitationRoutes } from './invitations/routes.js';
+import { noteRoutes } from './notes/routes.js';
+import { searchRoutes } from './search/routes.js';
+import { templateRoutes } from './templates/routes.js';
+import { userRoutes } from './users/routes.js';
+
 const healthRoute = {
   method: 'GET',
   path: '/health',
@@ -6,4 +16,15 @@ const healthRoute = {
 };
 
 /** Every route descriptor of the API. */
-export const routes = [healthRoute];
+export const routes = [
+  healthRoute,
+  ...accountRoutes,
+  ...actionItemRoutes,
+  ...authRoutes,
+  ...exportRoutes,
+  ...invitationRoutes,
+  ...noteRoutes,
+  ...searchRoutes,
+  ...templateRoutes,
+  ...userRoutes,
+];

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { resumeSession } from '../users/sessions.js';
+import { authenticateToken } from '../users/sessions.js';
 import { ApiError, toErrorResponse, UnauthorizedError } from './errors.js';
 import { flag, parseInput } from './fields.js';
 
@@ -56,7 +56,7 @@ export function createApi({ clock, events, ...services }) {
 
   return {
     /** Returns the session `{ tokenHash, user }` of a bearer token, or null. */
-    authenticate: (token) => resumeSession({ db, settings, now: clock.now() }, token),
+    authenticate: (token) => authenticateToken({ db, settings, now: clock.now() }, token),
 
     /** `request` is `{ session, params, query, body }`. Returns `{ status, headers, body }`. */
     runRoute(route, request) {

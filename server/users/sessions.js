@@ -3,55 +3,67 @@ import { toStorageError } from '../api/errors.js';
 import { DAY_MS, MINUTE_MS } from '../time.js';
 import { toUser, USER_COLUMNS } from './users.js';
 
-const LIFETIME = 30 * DAY_MS;
+const TOKEN_BYTES = 32;
+const IDLE_TIMEOUT_MS = 30 * DAY_MS;
 
-/** A use is noted this often at most, so that reading does not wait for the disk. */
-const RENEWAL_STEP = MINUTE_MS;
+/** `lastUsedAt` is updated at most once per interval, so that most reads write nothing. */
+const RENEWAL_INTERVAL_MS = MINUTE_MS;
 
-const hashOf = (token) => hash('sha256', token);
+const hashToken = (token) => hash('sha256', token);
 
-/** Gives the new session's token, of which only the hash is kept. */
-export function startSession({ db, now }, userId) {
-  const token = randomBytes(32).toString('base64url');
-  db.run('DELETE FROM sessions WHERE lastUsedAt <= ?', now - LIFETIME);
-  db.run('INSERT INTO sessions VALUES (?, ?, ?)', hashOf(token), userId, now);
+/** Returns the token of a new session. Only its hash is stored. */
+export function createSession({ db, now }, userId) {
+  const token = randomBytes(TOKEN_BYTES).toString('base64url');
+  db.run('DELETE FROM sessions WHERE lastUsedAt <= ?', now - IDLE_TIMEOUT_MS);
+  db.run(
+    'INSERT INTO sessions (tokenHash, userId, lastUsedAt) VALUES (:tokenHash, :userId, :now)',
+    { tokenHash: hashToken(token), userId, now },
+  );
   return token;
 }
 
-function renew({ db, now }, tokenHash) {
+/** Best effort: a read must neither wait nor fail because the database is locked or full. */
+function renewSession({ db, now }, tokenHash) {
+  const busyTimeoutMs = db.pragma('busy_timeout', { simple: true });
+  db.pragma('busy_timeout = 0');
   try {
     db.run('UPDATE sessions SET lastUsedAt = ? WHERE tokenHash = ?', now, tokenHash);
   } catch (error) {
-    // People can still read their meetings while the database is full or locked.
     if (!toStorageError(error)) throw error;
+  } finally {
+    db.pragma(`busy_timeout = ${busyTimeoutMs}`);
   }
 }
 
-/** The `{ tokenHash, user }` of a token that is still good, or null. Counts as a use. */
-export function resumeSession(call, token) {
+/** Renews and returns the session `{ tokenHash, user }`, or null if `token` is not valid. */
+export function authenticateToken(context, token) {
   if (typeof token !== 'string') return null;
-  const tokenHash = hashOf(token);
-  const row = call.db.get(
+  const tokenHash = hashToken(token);
+  const row = context.db.get(
     `SELECT ${USER_COLUMNS}, lastUsedAt FROM sessions JOIN users ON users.id = userId
      WHERE tokenHash = ? AND lastUsedAt > ?`,
     tokenHash,
-    call.now - LIFETIME,
+    context.now - IDLE_TIMEOUT_MS,
   );
   if (!row) return null;
-  if (call.now - row.lastUsedAt >= RENEWAL_STEP) renew(call, tokenHash);
-  return { tokenHash, user: toUser(call, row) };
+  if (context.now - row.lastUsedAt >= RENEWAL_INTERVAL_MS) renewSession(context, tokenHash);
+  return { tokenHash, user: toUser(context, row) };
 }
 
-/** Whether a session is still good. Does not count as a use. */
-export const isSessionLive = ({ db, now }, tokenHash) =>
-  db.getValue('SELECT lastUsedAt FROM sessions WHERE tokenHash = ?', tokenHash) > now - LIFETIME;
+/** Unlike `authenticateToken`, does not renew the session. */
+export const isSessionValid = ({ db, now }, tokenHash) =>
+  db.getValue(
+    'SELECT 1 FROM sessions WHERE tokenHash = ? AND lastUsedAt > ?',
+    tokenHash,
+    now - IDLE_TIMEOUT_MS,
+  ) === 1;
 
-export function endSession({ db, emit }, { tokenHash, user }) {
+export function deleteSession({ db, emit }, { tokenHash, user }) {
   db.run('DELETE FROM sessions WHERE tokenHash = ?', tokenHash);
   emit('sessionsEnded', { userId: user.id, tokenHashes: [tokenHash] });
 }
 
-export function endAllSessions({ db, emit }, userId) {
+export function deleteUserSessions({ db, emit }, userId) {
   const tokenHashes = db.getColumn(
     'DELETE FROM sessions WHERE userId = ? RETURNING tokenHash',
     userId,

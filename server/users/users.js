@@ -3,50 +3,52 @@ import { randomUUID } from 'node:crypto';
 export const USER_COLUMNS = 'users.id, users.email, users.displayName, users.active';
 
 const collator = new Intl.Collator('en');
-const byName = (a, b) => collator.compare(a.displayName || a.email, b.displayName || b.email);
+const compareNames = (a, b) => collator.compare(a.displayName || a.email, b.displayName || b.email);
 
-/** A row of `USER_COLUMNS` as the API's User. */
+/** Converts a row of `USER_COLUMNS` to an API User. */
 export const toUser = ({ settings }, { id, email, displayName, active }) => ({
   id,
   email,
   displayName,
-  isAdmin: settings.adminEmails.includes(email),
+  isAdmin: Boolean(active) && settings.adminEmails.includes(email),
   active: Boolean(active),
 });
 
-const selectUsers = (call, condition, ...values) =>
-  call.db
+const selectUsers = (context, condition, ...values) =>
+  context.db
     .all(`SELECT ${USER_COLUMNS} FROM users WHERE ${condition}`, ...values)
-    .map((row) => toUser(call, row));
+    .map((row) => toUser(context, row));
 
-export const findUser = (call, id) => selectUsers(call, 'id = ?', id)[0];
+export const findUser = (context, id) => selectUsers(context, 'id = ?', id)[0];
 
-export const findActiveUser = (call, email) => selectUsers(call, 'authSubject = ?', email)[0];
+export const findActiveUser = (context, email) => selectUsers(context, 'authSubject = ?', email)[0];
 
-export const listActiveUsers = (call) => selectUsers(call, 'active').sort(byName);
+export const listActiveUsers = (context) => selectUsers(context, 'active').sort(compareNames);
 
-export const listAllUsers = (call) => selectUsers(call, 'true').sort(byName);
+export const listAllUsers = (context) => selectUsers(context, 'true').sort(compareNames);
 
-/** True if the address has had accounts, and none of them is active. */
+/** Returns true if `email` has at least one account, and none of them is active. */
 export const isDeactivated = ({ db }, email) =>
   db.getValue('SELECT max(active) FROM users WHERE email = ?', email) === 0;
 
-export function createUser(call, { id = randomUUID(), email, displayName = '' }) {
-  call.db.run(
+export function createUser(context, { id = randomUUID(), email, displayName = '' }) {
+  context.db.run(
     `INSERT INTO users (id, authSubject, email, displayName, createdAt)
      VALUES (:id, :email, :email, :displayName, :now)`,
-    { id, email, displayName, now: call.now },
+    { id, email, displayName, now: context.now },
   );
-  call.emit('userChanged', { userId: id });
-  return findUser(call, id);
+  context.emit('userChanged', { userId: id });
+  return findUser(context, id);
 }
 
-export function renameUser(call, id, displayName) {
-  call.db.run('UPDATE users SET displayName = ? WHERE id = ?', displayName, id);
-  call.emit('userChanged', { userId: id });
+export function renameUser(context, id, displayName) {
+  context.db.run('UPDATE users SET displayName = ? WHERE id = ?', displayName, id);
+  context.emit('userChanged', { userId: id });
+  return findUser(context, id);
 }
 
-export function setActive(call, { id, email }, active) {
-  call.db.run('UPDATE users SET authSubject = ? WHERE id = ?', active ? email : null, id);
-  call.emit('userChanged', { userId: id });
+export function setUserActive(context, { id, email }, isActive) {
+  context.db.run('UPDATE users SET authSubject = ? WHERE id = ?', isActive ? email : null, id);
+  context.emit('userChanged', { userId: id });
+  return findUser(context, id);
 }
