@@ -2,8 +2,8 @@ import { createServer } from 'node:http';
 import { createProxyMiddleware } from 'http-proxy-middleware';
 
 /**
- * The app always calls `/api` on the address that it was loaded from, as it does in production.
- * So one port stands in front of both the server and the bundler, for HTTP and WebSockets alike.
+ * A reverse proxy, for HTTP and WebSockets, that gives the API and the bundler a single origin. The
+ * app can then call `/api` on its own origin, as it does in production.
  */
 export function createGateway({ serverUrl, bundlerUrl }) {
   const proxy = createProxyMiddleware({

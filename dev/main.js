@@ -1,4 +1,4 @@
-/** `npm run dev`: the sample church's server and Expo, behind one port. Ctrl-C stops them all. */
+/** `npm run dev`: runs dev/server.js and Expo behind one port. Ctrl-C stops all of them. */
 import { once } from 'node:events';
 import { networkInterfaces } from 'node:os';
 import { createInterface } from 'node:readline';
@@ -8,31 +8,35 @@ import { createGateway } from './gateway.js';
 import { APP_PORT, findFreePort, SERVER_PORT } from './ports.js';
 import { PEOPLE } from './sample/people.js';
 
-const network = Object.values(networkInterfaces())
+const lanInterface = Object.values(networkInterfaces())
   .flat()
   .find(({ family, internal }) => family === 'IPv4' && !internal);
+const browserUrl = `http://localhost:${APP_PORT}`;
 const phoneUrl =
-  process.env.EXPO_PACKAGER_PROXY_URL ?? `http://${network?.address ?? 'localhost'}:${APP_PORT}`;
+  process.env.EXPO_PACKAGER_PROXY_URL ??
+  `http://${lanInterface?.address ?? 'localhost'}:${APP_PORT}`;
 
-const logins = Object.values(PEOPLE).map(
+const loginLines = Object.values(PEOPLE).map(
   ({ email, displayName, role }) => `    ${email.padEnd(26)}${displayName}, ${role}`,
 );
 
-const WELCOME = `
+const banner = `
   Vestry is running. Ctrl-C stops it.
 
-    In a browser   http://localhost:${APP_PORT}
+    In a browser   ${browserUrl}
     In Expo Go     ${phoneUrl.replace(/^http/, 'exp')}
 
   Sign in as one of the sample church, or with any other address to start empty.
   The code appears here, in this terminal.
 
-${logins.join('\n')}
+${loginLines.join('\n')}
+
+  For a fresh sample church, stop Vestry and delete data/dev.
 `;
 
 for (const port of [APP_PORT, SERVER_PORT]) {
   await findFreePort(port).catch(() => {
-    console.error(`Port ${port} is in use. Stop the program that holds it, and try again.`);
+    console.error(`Port ${port} is in use. Stop the process that listens on it, and try again.`);
     process.exit(1);
   });
 }
@@ -44,15 +48,20 @@ const gateway = createGateway({
 });
 await once(gateway.listen(APP_PORT), 'listening');
 
-// When it is ready Expo announces its own port, where there is no API. The welcome takes that line.
+// Expo's ready message names bundlerPort, which has no API, so the banner replaces that line.
+const isExpoReadyLine = (line) => line.includes('Waiting on') && line.includes(`:${bundlerPort}`);
 const outputStream = new PassThrough();
 createInterface(outputStream).on('line', (line) =>
-  console.log(line.includes('Waiting on') && line.includes(`:${bundlerPort}`) ? WELCOME : line),
+  console.log(isExpoReadyLine(line) ? banner : line),
 );
 
 const { result } = concurrently(
   [
-    { name: 'server', command: 'node --watch --watch-preserve-output dev/server.js' },
+    {
+      name: 'server',
+      command: 'node --watch --watch-preserve-output dev/server.js',
+      env: { PORT: SERVER_PORT, PUBLIC_URL: browserUrl },
+    },
     {
       name: 'expo',
       command: `expo start --port ${bundlerPort}`,
@@ -61,7 +70,7 @@ const { result } = concurrently(
         EXPO_OFFLINE: '1',
         EXPO_NO_TELEMETRY: '1',
         EXPO_UNSTABLE_HEADLESS: '1',
-        // A .env beside the code is a real server's, and must not point this app at it.
+        // .env has production settings, whose EXPO_PUBLIC_API_URL must not apply here.
         EXPO_NO_DOTENV: '1',
       },
     },

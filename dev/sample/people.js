@@ -1,15 +1,15 @@
-const person = (login, displayName, role) => ({
+const createPerson = (login, displayName, role) => ({
   email: `${login}@stmarks.example`,
   displayName,
   role,
 });
 
-/** The staff of St Mark's, who are invented. */
+/** The fictional staff of the sample church. */
 export const PEOPLE = {
-  ruth: person('ruth', 'Ruth Adeyemi', 'vicar (administrator)'),
-  david: person('david', 'David Kim', 'parish manager'),
-  joy: person('joy', 'Joy Mensah', 'director of music'),
-  sam: person('sam', 'Sam O’Brien', 'youth worker'),
-  margaret: person('margaret', 'Margaret Lindqvist', 'treasurer'),
-  tomas: person('tomas', 'Tomás Herrera', 'churchwarden'),
+  ruth: createPerson('ruth', 'Ruth Adeyemi', 'vicar (administrator)'),
+  david: createPerson('david', 'David Kim', 'parish manager'),
+  joy: createPerson('joy', 'Joy Mensah', 'director of music'),
+  sam: createPerson('sam', 'Sam O’Brien', 'youth worker'),
+  margaret: createPerson('margaret', 'Margaret Lindqvist', 'treasurer'),
+  tomas: createPerson('tomas', 'Tomás Herrera', 'churchwarden'),
 };
