@@ -3,9 +3,11 @@ import path from 'node:path';
 import { match } from 'path-to-regexp';
 import { createApi } from '../../server/api/createApi.js';
 import { NotFoundError } from '../../server/api/errors.js';
+import { createNightlyBackups } from '../../server/backups/nightly.js';
 import { Connection } from '../../server/db/Connection.js';
 import { applyMigrations } from '../../server/db/migrate.js';
 import { createEventBus } from '../../server/events.js';
+import { registerNoticeListeners } from '../../server/notices/listeners.js';
 import { routes } from '../../server/routes.js';
 import { createFakeClock } from './fakeClock.js';
 
@@ -14,6 +16,8 @@ const SETTINGS = {
   adminEmails: ['admin@stmarks.example'],
   staffDomains: ['stmarks.example'],
   churchName: 'St Mark’s',
+  // Never created, because no backup job runs.
+  backupDir: '.cache/in-memory-backups',
 };
 
 const routeMatchers = routes.map((route) => ({ route, matchPath: match(route.path) }));
@@ -38,7 +42,9 @@ export function createInMemoryServer(options = {}) {
   const db = new Connection(':memory:');
   applyMigrations(db, path.resolve('server/migrations'));
   const events = createEventBus(console);
-  const api = createApi({ db, clock, events, settings: SETTINGS, log: console, ...services });
+  const dependencies = { db, clock, events, settings: SETTINGS, log: console, ...services };
+  const api = createApi({ ...dependencies, backups: createNightlyBackups(dependencies) });
+  registerNoticeListeners(events);
 
   let lastCode;
   events.onAfterCommit('codeIssued', ({ code }) => {
