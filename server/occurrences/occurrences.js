@@ -33,12 +33,12 @@ export const toOccurrence = (series, row) => ({
   overrideDuration: row.overrideDuration ?? null,
 });
 
-export const createVirtualOccurrence = (series, slot) =>
+export const createVirtualOccurrence = (series, slot, startAt = getSlotStart(series, slot)) =>
   toOccurrence(series, {
     id: formatOccurrenceId(series, slot),
     seriesId: series.id,
     slot,
-    originalStart: getSlotStart(series, slot),
+    originalStart: startAt,
     originalDuration: series.durationMin,
   });
 

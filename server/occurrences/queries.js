@@ -40,7 +40,7 @@ export function listVirtualOccurrences({ db, now }, series, from, to) {
 }
 
 /** Returns the first virtual occurrence ordered after `cursor`, which is `{ startAt, id }`. */
-function findVirtualAfter(context, series, cursor) {
+export function findVirtualAfter(context, series, cursor) {
   if (!isRecurring(series)) return undefined;
   const startSlot = Math.max(getSlotFrom(series, cursor.startAt), series.firstSlot);
   const lastSlot = getLastSlot(series, context.now);
