@@ -37,7 +37,7 @@ const log = createLog().child({}, { level: 'warn' });
 /** Seeds in memory, so that an interrupted start leaves no partial database. */
 async function createSampleDatabase(file) {
   const memoryDb = openDatabase(':memory:');
-  await seedDatabase({ db: memoryDb, settings, log });
+  await seedDatabase({ db: memoryDb, settings, log, now: Date.now() });
   mkdirSync(path.dirname(file), { recursive: true });
   writeFileSync(file, memoryDb.serialize());
   memoryDb.close();

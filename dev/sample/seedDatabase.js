@@ -8,9 +8,9 @@ import { seedMeeting } from './seedMeeting.js';
 import { TEMPLATES } from './templates.js';
 
 /** Fills an empty `db` with the sample church, through a temporary instance of the real server. */
-export async function seedDatabase({ db, settings, log }) {
-  const today = dayjs();
-  let time = today.valueOf();
+export async function seedDatabase({ db, settings, log, now }) {
+  const today = dayjs(now);
+  let time = now;
   const mails = [];
   const server = createServer({
     db,

@@ -6,7 +6,7 @@ import { addAgendaItems, createMeeting } from '../support/meetings.js';
 import { startTestServer } from '../support/testServer.js';
 
 /** The administrator organises a meeting with David that has one agenda item. */
-async function setUpMeeting(t) {
+async function setUpLiveMeeting(t) {
   const app = await startTestServer(t);
   const admin = await app.createUser('Admin');
   const david = await app.createUser('David');
@@ -26,28 +26,28 @@ async function setUpMeeting(t) {
 }
 
 test('a participant receives one update for a tick, with only the series id', async (t) => {
-  const { david, meeting, tickItem, connectAs, collectUpdates } = await setUpMeeting(t);
+  const { david, meeting, tickItem, connectAs, collectUpdates } = await setUpLiveMeeting(t);
   const connection = await connectAs(david);
   await tickItem();
   assert.deepEqual(await collectUpdates(connection), [{ topic: 'meeting', seriesId: meeting.id }]);
 });
 
 test('an open connection receives one update for a new meeting', async (t) => {
-  const { admin, david, connectAs, collectUpdates } = await setUpMeeting(t);
+  const { admin, david, connectAs, collectUpdates } = await setUpLiveMeeting(t);
   const connection = await connectAs(david);
   const { id } = await createMeeting(admin, { participantIds: [david.id] });
   assert.deepEqual(await collectUpdates(connection), [{ topic: 'meeting', seriesId: id }]);
 });
 
 test('a non-participant receives no update', async (t) => {
-  const { app, tickItem, connectAs, collectUpdates } = await setUpMeeting(t);
+  const { app, tickItem, connectAs, collectUpdates } = await setUpLiveMeeting(t);
   const connection = await connectAs(await app.createUser('Joy'));
   await tickItem();
   assert.deepEqual(await collectUpdates(connection), []);
 });
 
 test('a note update reaches only the owner of the note', async (t) => {
-  const { admin, david, meeting, connectAs, collectUpdates } = await setUpMeeting(t);
+  const { admin, david, meeting, connectAs, collectUpdates } = await setUpLiveMeeting(t);
   const { occurrenceId } = meeting;
   const ownerConnection = await connectAs(david);
   const otherConnection = await connectAs(admin);
@@ -57,7 +57,7 @@ test('a note update reaches only the owner of the note', async (t) => {
 });
 
 test('a removed participant receives an access update and nothing afterwards', async (t) => {
-  const { admin, david, meeting, tickItem, connectAs, collectUpdates } = await setUpMeeting(t);
+  const { admin, david, meeting, tickItem, connectAs, collectUpdates } = await setUpLiveMeeting(t);
   const connection = await connectAs(david);
   await admin.delete(`/meetings/${meeting.id}/participants/${david.id}`);
   await tickItem();
@@ -79,7 +79,7 @@ const SESSION_ENDINGS = {
 };
 for (const [name, endSession] of Object.entries(SESSION_ENDINGS)) {
   test(`${name} disconnects the socket before any further update`, async (t) => {
-    const fixture = await setUpMeeting(t);
+    const fixture = await setUpLiveMeeting(t);
     const { socket, updates } = await fixture.connectAs(fixture.david);
     await endSession(fixture);
     await fixture.tickItem();

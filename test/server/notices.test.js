@@ -2,11 +2,16 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { drainMails, getRecipients } from '../support/mail.js';
-import { addAgendaItems, createMeeting, listOccurrences } from '../support/meetings.js';
+import {
+  addAgendaItems,
+  createMeeting,
+  DEFAULT_MEETING,
+  listOccurrences,
+} from '../support/meetings.js';
 import { startTestServer } from '../support/testServer.js';
 
 /** Ruth organises a weekly meeting with David and Joy. `occurrenceId` is that of 16 March. */
-async function setUpMeeting(t, overrides) {
+async function setUpParticipants(t, overrides) {
   const app = await startTestServer(t);
   const ruth = await app.createUser('Ruth');
   const david = await app.createUser('David');
@@ -48,7 +53,7 @@ const MEETING_ACTIONS = {
 
 for (const [name, performAction] of Object.entries(MEETING_ACTIONS)) {
   test(`${name} with notify=true mails each other participant once`, async (t) => {
-    const fixture = await setUpMeeting(t);
+    const fixture = await setUpParticipants(t);
     await performAction(fixture, 'notify=true');
     const mails = await drainMails(fixture.app);
     assert.deepEqual(getRecipients(mails), [fixture.david.email, fixture.joy.email]);
@@ -58,13 +63,13 @@ for (const [name, performAction] of Object.entries(MEETING_ACTIONS)) {
 const moveOccurrence = MEETING_ACTIONS['moving one occurrence'];
 
 test('notify=false mails nobody', async (t) => {
-  const fixture = await setUpMeeting(t);
+  const fixture = await setUpParticipants(t);
   await moveOccurrence(fixture, 'notify=false');
   assert.deepEqual(await drainMails(fixture.app), []);
 });
 
 test('a move notice has both times in the series zone and a link to the occurrence', async (t) => {
-  const fixture = await setUpMeeting(t);
+  const fixture = await setUpParticipants(t);
   await moveOccurrence(fixture, 'notify=true');
   const [mail] = await drainMails(fixture.app);
   assert.equal(mail.subject, 'Moved: Staff meeting, Wednesday 17 March 2027, 10:00 AM CDT');
@@ -75,7 +80,7 @@ test('a move notice has both times in the series zone and a link to the occurren
 });
 
 test('a retried move sends no second notice', async (t) => {
-  const fixture = await setUpMeeting(t);
+  const fixture = await setUpParticipants(t);
   await moveOccurrence(fixture, 'notify=true');
   await drainMails(fixture.app);
   await moveOccurrence(fixture, 'notify=true');
@@ -83,14 +88,14 @@ test('a retried move sends no second notice', async (t) => {
 });
 
 test('cancelling an occurrence that has ended mails nobody', async (t) => {
-  const { app, ruth, occurrenceId } = await setUpMeeting(t);
+  const { app, ruth, occurrenceId } = await setUpParticipants(t);
   app.clock.set('2027-03-17T12:00:00Z');
   await ruth.delete(`/occurrences/${occurrenceId}?notify=true`);
   assert.deepEqual(await drainMails(app), []);
 });
 
 test('restoring an occurrence with notify=true retracts the cancellation', async (t) => {
-  const { app, ruth, occurrenceId } = await setUpMeeting(t);
+  const { app, ruth, occurrenceId } = await setUpParticipants(t);
   await ruth.delete(`/occurrences/${occurrenceId}`);
   await ruth.post(`/occurrences/${occurrenceId}/restore?notify=true`);
   const [mail] = await drainMails(app);
@@ -98,22 +103,14 @@ test('restoring an occurrence with notify=true retracts the cancellation', async
 });
 
 test('creating a meeting mails each participant except the organiser', async (t) => {
-  const { app, ruth, david, meeting } = await setUpMeeting(t);
-  const { title, startAt, durationMin, timeZone, recurrence } = meeting;
+  const { app, ruth, david } = await setUpParticipants(t);
   const participantIds = [ruth.id, david.id, david.id];
-  await ruth.post('/meetings?notify=true', {
-    title,
-    startAt,
-    durationMin,
-    timeZone,
-    recurrence,
-    participantIds,
-  });
+  await ruth.post('/meetings?notify=true', { ...DEFAULT_MEETING, participantIds });
   assert.deepEqual(getRecipients(await drainMails(app)), [david.email]);
 });
 
 test('adding a participant mails only that participant', async (t) => {
-  const { app, ruth, meeting } = await setUpMeeting(t);
+  const { app, ruth, meeting } = await setUpParticipants(t);
   const sam = await app.createUser('Sam');
   await drainMails(app);
   await ruth.put(`/meetings/${meeting.id}/participants/${sam.id}?notify=true`);
@@ -121,7 +118,7 @@ test('adding a participant mails only that participant', async (t) => {
 });
 
 test('an assignment mails the assignee once, even if it is retried', async (t) => {
-  const { app, ruth, david, occurrenceId } = await setUpMeeting(t);
+  const { app, ruth, david, occurrenceId } = await setUpParticipants(t);
   const body = { id: randomUUID(), occurrenceId, title: 'Book the hall', assigneeId: david.id };
   await ruth.post('/action-items?notify=true', body);
   await ruth.post('/action-items?notify=true', body);
@@ -129,7 +126,7 @@ test('an assignment mails the assignee once, even if it is retried', async (t) =
 });
 
 test('a self-assignment mails nobody', async (t) => {
-  const { app, ruth, occurrenceId } = await setUpMeeting(t);
+  const { app, ruth, occurrenceId } = await setUpParticipants(t);
   await ruth.post('/action-items?notify=true', {
     occurrenceId,
     title: 'Rota',
@@ -139,7 +136,7 @@ test('a self-assignment mails nobody', async (t) => {
 });
 
 test('an invitation names the inviter, the time and the address to sign in with', async (t) => {
-  const { app, ruth, meeting } = await setUpMeeting(t);
+  const { app, ruth, meeting } = await setUpParticipants(t);
   await ruth.post(`/meetings/${meeting.id}/invitations`, { email: 'curate@example.org' });
   const [mail] = await drainMails(app);
   assert.equal(mail.to, 'curate@example.org');
@@ -158,14 +155,14 @@ test('a user added by an administrator gets a welcome mail that names the church
 });
 
 test('a recap is mailed to every participant', async (t) => {
-  const { app, ruth, david, joy, occurrenceId } = await setUpMeeting(t);
+  const { app, ruth, david, joy, occurrenceId } = await setUpParticipants(t);
   const response = await ruth.send('POST', `/occurrences/${occurrenceId}/recap`);
   assert.equal(response.status, 202);
   assert.deepEqual(getRecipients(await drainMails(app)), [david.email, joy.email, ruth.email]);
 });
 
 test('a recap contains the outcomes but not the note of its sender', async (t) => {
-  const { app, ruth, meeting, occurrenceId } = await setUpMeeting(t);
+  const { app, ruth, meeting, occurrenceId } = await setUpParticipants(t);
   const route = `/occurrences/${occurrenceId}`;
   const [item] = await addAgendaItems(ruth, meeting.id, occurrenceId, ['Boiler']);
   await ruth.put(`${route}/agenda/${item.id}/outcome`, { text: 'Take the second quote' });

@@ -6,6 +6,7 @@ import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { signInByCode } from '../../dev/apiClient.js';
 import { findFreePort } from '../../dev/ports.js';
+import { startSmtpServer } from './smtp.js';
 
 export const PROJECT_ROOT = fileURLToPath(new URL('../..', import.meta.url));
 export const ADMIN_EMAIL = 'admin@stmarks.example';
