@@ -22,8 +22,13 @@ function selectMatches({ db, now }, { seriesIds, words }, sql, parameters) {
   });
 }
 
+/** An upper bound on a series' last start. Two days cover the end date in every time zone. */
+const LAST_START_BOUND = `max(
+  (SELECT coalesce(max(startAt), 0) FROM occurrences WHERE seriesId = series.id),
+  iif(recurrence = 'none', 0, coalesce(unixepoch(recurrenceUntil, '+2 days') * 1000, :now)))`;
+
 const buildSeriesQuery = (matchQuery) => `
-  SELECT source.*, max(spanFrom - :now, :now - spanTo, 0) AS minDistance
+  SELECT source.*, max(:now - ${LAST_START_BOUND}, 0) AS minDistance
   FROM (${matchQuery}) AS source CROSS JOIN meetingSeries AS series ON series.id = source.seriesId`;
 
 const buildOccurrenceQuery = (matchQuery) => `
@@ -37,7 +42,7 @@ const buildOccurrenceQuery = (matchQuery) => `
 const SCOPE = 'json_each(:seriesIds) AS scope';
 
 const SERIES_TITLES = buildSeriesQuery(`
-  SELECT series.id, series.id AS seriesId, title
+  SELECT series.id AS seriesId, title
   FROM ${SCOPE} CROSS JOIN meetingSeries AS series ON series.id = scope.value
   WHERE ${buildMatchCondition('series')}`);
 
@@ -93,7 +98,7 @@ function findParticipantMatches(context, scope) {
 }
 
 export const MATCH_FINDERS = {
-  meetings: createMatchFinder([OCCURRENCE_TITLES, SERIES_TITLES]),
+  meetings: createMatchFinder([SERIES_TITLES, OCCURRENCE_TITLES]),
   agendaItems: createMatchFinder([OCCURRENCE_AGENDA_ITEMS, REPEATING_AGENDA_ITEMS, OUTCOMES]),
   actionItems: createMatchFinder([ACTION_ITEMS]),
   people: findParticipantMatches,

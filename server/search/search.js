@@ -24,17 +24,18 @@ function createMatchResolver(context) {
     if (match.occurrenceId) return { ...match, distance: match.minDistance };
     const { id, title, startAt } = getCurrentOccurrence(match.seriesId);
     const distance = Math.abs(startAt - context.now);
-    return { ...match, occurrenceId: id, meetingTitle: title, startAt, distance };
+    return { id, ...match, occurrenceId: id, meetingTitle: title, startAt, distance };
   };
 }
 
 /** Resolving a match is costly, so this stops once no remaining match can enter the result. */
 function selectNearest(matches, resolveMatch) {
-  const nearest = [];
+  let nearest = [];
   for (const match of matches.sort((a, b) => a.minDistance - b.minDistance)) {
     const last = nearest[LIMITS.searchGroupSize - 1];
     if (last && last.distance <= match.minDistance) break;
-    nearest.push(resolveMatch(match));
+    const resolved = resolveMatch(match);
+    nearest = [...nearest.filter(({ id }) => id !== resolved.id), resolved];
     nearest.sort((a, b) => a.distance - b.distance);
   }
   return nearest.slice(0, LIMITS.searchGroupSize);
