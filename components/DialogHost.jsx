@@ -59,7 +59,7 @@ export function DialogHost() {
 
   const { title, choices, isMenu, cancelLabel = 'Cancel' } = dialog;
   const dismissDialog = () => dialog.close(null);
-  const isDestructive = !isMenu && choices[0].variant === 'danger';
+  const isDestructive = !isMenu && choices[0]?.variant === 'danger';
 
   return (
     <ModalLayer key={title} label={title} onDismiss={dismissDialog}>

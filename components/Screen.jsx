@@ -1,6 +1,7 @@
-import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ErrorBanner } from './ErrorBanner';
+import { PageScrollView } from './PageScrollView';
 import { SyncStatus } from './SyncStatus';
 import { WhenFocused } from './WhenFocused';
 
@@ -23,13 +24,6 @@ export function SafeFrame({ children }) {
         {children}
       </View>
     </KeyboardAvoidingView>
-  );
-}
-
-/** A ScrollView that keeps the focused input above the iOS keyboard. */
-export function PageScrollView(props) {
-  return (
-    <ScrollView automaticallyAdjustKeyboardInsets keyboardShouldPersistTaps="handled" {...props} />
   );
 }
 
@@ -60,10 +54,10 @@ export function ScreenTop({ children }) {
 }
 
 /** A scrolling screen. `floatingButton` stays in its bottom corner. */
-export function Screen({ header, isWide, floatingButton, children, ...scrollProps }) {
+export function Screen({ header, isWide, floatingButton, children }) {
   return (
     <ScreenFrame isWide={isWide}>
-      <PageScrollView {...scrollProps}>
+      <PageScrollView>
         <PageColumn isWide={isWide} className="pb-24">
           <ScreenTop>{header}</ScreenTop>
           {children}

@@ -36,7 +36,7 @@ export function TextField({ label, hint, error, className = '', ...props }) {
       <TextBox
         label={label}
         aria-invalid={Boolean(error)}
-        dataSet={{ autofocus: props.autoFocus || undefined }}
+        dataSet={{ grows: true, autofocus: props.autoFocus || undefined }}
         className={`${getInputClasses(error)} ${className}`}
         {...props}
       />

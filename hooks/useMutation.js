@@ -6,12 +6,13 @@ import { useFeedback, useWorkspace } from './useStores';
 
 /**
  * Wraps a write that is not queued. `run(...args)` calls `action(api, ...args)` and revalidates the
- * cache. A failure shows the error banner, unless `handleError(error)` returns true.
+ * cache. A failure shows the error banner, unless `handleError(error)` returns true. `pendingArgs`
+ * holds the `args` of the run in progress, so a control can show its new value at once.
  */
 export function useMutation(action, handleError) {
-  const { api, sync } = useWorkspace();
+  const { api, queue, sync } = useWorkspace();
   const feedback = useFeedback();
-  const [isPending, setIsPending] = useState(false);
+  const [pendingArgs, setPendingArgs] = useState(null);
   // State updates too late to block the second press of a double tap.
   const isRunningRef = useRef(false);
   // Retry must use the latest `action`, since the user may have edited the form after the failure.
@@ -29,14 +30,17 @@ export function useMutation(action, handleError) {
   async function run(...args) {
     if (isRunningRef.current) return;
     isRunningRef.current = true;
-    setIsPending(true);
+    setPendingArgs(args);
     feedback.dismissError();
-    await runAction(api, ...args)
+    // Queued changes go first, since `action` may refer to an item that one of them creates.
+    await queue
+      .flush()
+      .then(() => runAction(api, ...args))
       .then(sync.revalidateAll)
       .catch((error) => reportError(error, () => run(...args)));
     isRunningRef.current = false;
-    setIsPending(false);
+    setPendingArgs(null);
   }
 
-  return { run, isPending };
+  return { run, pendingArgs, isPending: pendingArgs !== null };
 }

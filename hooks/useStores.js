@@ -7,9 +7,15 @@ export const useWorkspace = () => useContext(WorkspaceContext);
 export const useFeedback = () => useStores().feedback;
 export const useCurrentUser = () => useStore(useStores().session, (state) => state.user);
 
-/** Like useState, but persisted on this device for the current user. */
-export function useDeviceSetting(name, defaultValue) {
-  const { settings } = useWorkspace();
-  const value = useStore(settings, (state) => state[name]);
-  return [value ?? defaultValue, (newValue) => settings.setValue(name, newValue)];
+function usePersistentValue(store, name, defaultValue) {
+  const value = useStore(store, (state) => state[name]);
+  return [value ?? defaultValue, (newValue) => store.setValue(name, newValue)];
 }
+
+/** Like useState, but persisted on this device for the current user. */
+export const useDeviceSetting = (name, defaultValue) =>
+  usePersistentValue(useWorkspace().settings, name, defaultValue);
+
+/** Like useDeviceSetting, but for user input: signing out deletes it. */
+export const useDraft = (name, defaultValue) =>
+  usePersistentValue(useWorkspace().drafts, name, defaultValue);

@@ -1,5 +1,6 @@
 /** Date formatting in the device's zone and clock format. A `day` is a YYYY-MM-DD string. */
 import dayjs from 'dayjs';
+import { LIMITS } from '../domain/limits';
 import { USES_24_HOURS } from './locale';
 
 export const toDay = (date) => dayjs(date).format('YYYY-MM-DD');
@@ -36,4 +37,13 @@ export const isOverdue = ({ status, dueDate }, today) =>
 export function formatDueDate(dueDate, today) {
   if (dueDate === today) return 'Due today';
   return dueDate === addDays(today, 1) ? 'Due tomorrow' : `Due ${formatShortDate(dueDate)}`;
+}
+
+/** Returns a user-facing validation message for the date field `label`, or null. */
+export function getDateError(label, day) {
+  if (!/^\d+-\d\d-\d\d$/.test(day)) return `${label} needs a day, month and year`;
+  const { firstYear, lastYear } = LIMITS;
+  const year = parseInt(day, 10);
+  if (year >= firstYear && year <= lastYear) return null;
+  return `${label} must be in the years ${firstYear} to ${lastYear}`;
 }

@@ -9,3 +9,6 @@ export function getInitials(user) {
 
 /** Joins the non-empty `parts` of a subtitle. */
 export const joinDetails = (...parts) => parts.filter(Boolean).join(' · ');
+
+export const getParticipantSubtitle = (meeting, user) =>
+  joinDetails(user.id === meeting.organiserId && 'Organiser', user.displayName && user.email);

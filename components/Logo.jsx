@@ -1,0 +1,6 @@
+import { Image } from 'react-native';
+import logo from '../assets/logo.png';
+
+export function Logo({ size }) {
+  return <Image aria-hidden source={logo} style={{ width: size, height: size }} />;
+}

@@ -1,0 +1,41 @@
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+/** The phone tab bar. It is in the normal layout flow, so it never covers content. */
+export function TabBar({ tabs, activeName, onSelect }) {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <View
+      role="navigation"
+      className="bg-page px-2.5 pt-1"
+      style={{ paddingBottom: Math.max(bottom, 12) }}
+    >
+      <View
+        role="tablist"
+        className="mx-auto w-full max-w-sheet flex-row flex-wrap rounded-[32px] border border-line bg-card p-1 shadow-md"
+      >
+        {tabs.map(({ name, title, icon }) => {
+          const isActive = name === activeName;
+          const tone = isActive ? 'onfill' : 'muted';
+          return (
+            <Touchable
+              key={name}
+              role="tab"
+              aria-selected={isActive}
+              onPress={() => onSelect(name)}
+              className={`min-h-13 min-w-11 grow items-center justify-center gap-0.5 rounded-full py-1.5 min-[360px]:px-1 ${isActive ? 'bg-fill' : 'bg-transparent'}`}
+            >
+              <Icon name={isActive ? icon : `${icon}-outline`} tone={tone} />
+              <Text variant="caption" tone={tone} maxFontSizeMultiplier={1.5}>
+                {title}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,70 @@
+import { useNavigation } from '@react-navigation/native';
+import { getRoles, hasPermission } from '../../domain/permissions';
+import { getDisplayName } from '../../domain/recap';
+import { useToday } from '../../hooks/useClock';
+import { usePermission } from '../../hooks/useMeeting';
+import { useWorkspace } from '../../hooks/useStores';
+import { useToggleActionItem } from '../../hooks/useToggleActionItem';
+import { ActionItemRow } from '../ActionItemRow';
+import { ListCard } from '../Card';
+import { ListRow } from '../ListRow';
+import { Section } from '../Section';
+import { Text } from '../Text';
+
+function MeetingActionItem({ item, occurrenceId, meeting, today }) {
+  const navigation = useNavigation();
+  const roles = getRoles(meeting, useWorkspace().userId, item);
+  // A completed item from an earlier occurrence leaves this screen.
+  const toggleItem = useToggleActionItem({ offersUndo: item.occurrenceId !== occurrenceId });
+  const assignee = meeting.participants.find(({ id }) => id === item.assignee.id) ?? item.assignee;
+  const openEditor = () =>
+    navigation.navigate('ActionItemEditor', { occurrenceId, itemId: item.id });
+
+  return (
+    <ActionItemRow
+      item={item}
+      detail={getDisplayName(assignee)}
+      today={today}
+      onToggle={hasPermission(roles, 'setActionStatus') ? toggleItem : undefined}
+      onPress={hasPermission(roles, 'editActionItems') ? openEditor : undefined}
+    />
+  );
+}
+
+export function ActionItemsSection({ occurrenceId, meeting, actionItems, earlierActionItems }) {
+  const navigation = useNavigation();
+  const today = useToday();
+  const canEdit = usePermission(meeting, 'editActionItems');
+  const openCount = actionItems.filter(({ status }) => status === 'open').length;
+  const renderItem = (item) => (
+    <MeetingActionItem key={item.id} {...{ item, occurrenceId, meeting, today }} />
+  );
+
+  return (
+    <>
+      <Section title="Action items" detail={actionItems.length > 0 && `${openCount} open`}>
+        <ListCard>
+          {actionItems.map(renderItem)}
+          {canEdit && (
+            <ListRow
+              icon="add"
+              title="Add action item"
+              tone="accent"
+              onPress={() => navigation.navigate('ActionItemEditor', { occurrenceId })}
+            />
+          )}
+          {!canEdit && actionItems.length === 0 && (
+            <Text tone="muted" className="p-4">
+              None yet. The organiser assigns them.
+            </Text>
+          )}
+        </ListCard>
+      </Section>
+      {earlierActionItems.length > 0 && (
+        <Section title="Still open from earlier meetings">
+          <ListCard>{earlierActionItems.map(renderItem)}</ListCard>
+        </Section>
+      )}
+    </>
+  );
+}

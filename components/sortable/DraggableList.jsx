@@ -1,0 +1,83 @@
+import isEqual from 'lodash/isEqual';
+import { useRef, useState } from 'react';
+import { Platform, View } from 'react-native';
+import DraggableFlatList from 'react-native-draggable-flatlist';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { LIMITS } from '../../domain/limits';
+import { playSelectionHaptic } from '../../utils/haptics';
+import { moveItem } from '../../utils/lists';
+import { useAutoScroll } from './useAutoScroll';
+
+const getKey = (id) => id;
+const DROP_SPRING = { damping: 40, mass: 0.3, stiffness: 700, overshootClamping: true };
+
+/**
+ * In a browser, onLayout fires on a resize but not on a move, so the rows below a resized row keep
+ * stale offsets. An invisible width change whenever `layoutKey` changes makes every row re-measure.
+ */
+function useRemeasureStyle(layoutKey) {
+  const [state, setState] = useState({ layoutKey, isInset: false });
+  if (state.layoutKey !== layoutKey) setState({ layoutKey, isInset: !state.isInset });
+  return { marginRight: Platform.OS === 'web' && state.isInset ? 0.1 : 0 };
+}
+
+/** See SortableList for the props. */
+export function DraggableList({ ids, layoutKey, renderItem, onReorder }) {
+  // New data would cancel a drag in progress, so the ids are frozen until it ends.
+  const [frozenIds, setFrozenIds] = useState(null);
+  const targetIndexRef = useRef(0);
+  const remeasureStyle = useRemeasureStyle(layoutKey);
+  const { listRef, scrollOffset, setAnimatedValues, startAutoScroll, stopAutoScroll } =
+    useAutoScroll();
+  const data = frozenIds ?? ids;
+
+  function setTargetIndex(index) {
+    targetIndexRef.current = index;
+    playSelectionHaptic();
+  }
+
+  function commitOrder(fromIndex, toIndex) {
+    const newIds = moveItem(data, fromIndex, toIndex);
+    if (fromIndex !== toIndex && !isEqual(newIds, ids)) onReorder(newIds);
+  }
+
+  function handleDragBegin(index) {
+    setTargetIndex(index);
+    setFrozenIds(ids);
+    startAutoScroll();
+  }
+
+  // onDragEnd fires only after the drop animation, when the screen may already be closed.
+  function handleRelease(fromIndex) {
+    stopAutoScroll();
+    commitOrder(fromIndex, targetIndexRef.current);
+  }
+
+  function handleDragEnd({ from, to }) {
+    commitOrder(from, to);
+    setFrozenIds(null);
+  }
+
+  return (
+    <GestureHandlerRootView style={remeasureStyle}>
+      <View ref={listRef} collapsable={false} dataSet={{ sortable: true }}>
+        <DraggableFlatList
+          data={data}
+          keyExtractor={getKey}
+          renderItem={renderItem}
+          scrollEnabled={false}
+          keyboardShouldPersistTaps="handled"
+          initialNumToRender={LIMITS.agendaItems}
+          activationDistance={frozenIds ? 1 : 20}
+          animationConfig={DROP_SPRING}
+          outerScrollOffset={scrollOffset}
+          onAnimValInit={setAnimatedValues}
+          onDragBegin={handleDragBegin}
+          onPlaceholderIndexChange={setTargetIndex}
+          onRelease={handleRelease}
+          onDragEnd={handleDragEnd}
+        />
+      </View>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,1 @@
+export { selectionAsync as playSelectionHaptic } from 'expo-haptics';

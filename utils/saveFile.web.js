@@ -1,0 +1,6 @@
+/** Downloads `text` as a file. */
+export async function saveTextFile(fileName, text) {
+  const href = URL.createObjectURL(new Blob([text], { type: 'text/plain;charset=utf-8' }));
+  Object.assign(document.createElement('a'), { href, download: fileName }).click();
+  URL.revokeObjectURL(href);
+}
