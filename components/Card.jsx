@@ -20,3 +20,15 @@ export function ListCard({ children, ...props }) {
     </Card>
   );
 }
+
+/** One row of a ListCard, for a virtualised list, whose rows cannot share a parent. */
+export function CardSegment({ isFirst, isLast, children }) {
+  const topClasses = isFirst ? 'rounded-t-card border-t' : '';
+  const bottomClasses = isLast ? 'rounded-b-card border-b' : '';
+  return (
+    <View className={`border-x border-line bg-card ${topClasses} ${bottomClasses}`}>
+      {!isFirst && <Divider />}
+      {children}
+    </View>
+  );
+}

@@ -1,5 +1,4 @@
 import { View } from 'react-native';
-import { OFFLINE_MESSAGE } from '../utils/apiError';
 import { Card } from './Card';
 import { EmptyState } from './EmptyState';
 
@@ -16,13 +15,13 @@ function Skeleton() {
   );
 }
 
-function describeError({ status, message }) {
+function describeError({ status, message, isOffline }) {
   if (status === 403) {
     const advice = 'If you should be able to see this, ask its organiser to add you.';
     return { icon: 'lock-closed-outline', title: 'No access', message: advice };
   }
   if (status === 404) return { icon: 'trash-outline', title: 'No longer here', message };
-  if (message === OFFLINE_MESSAGE) {
+  if (isOffline) {
     const advice = 'This is not on your device yet. It will load when you are connected.';
     return { icon: 'cloud-offline-outline', title: 'Not available offline', message: advice };
   }
@@ -33,5 +32,7 @@ function describeError({ status, message }) {
 export function QueryFallback({ query: { error, refetch } }) {
   if (!error) return <Skeleton />;
   const retryAction = { label: 'Try again', variant: 'secondary', onPress: refetch };
-  return <EmptyState {...describeError(error)} action={error.isInaccessible ? null : retryAction} />;
+  return (
+    <EmptyState {...describeError(error)} action={error.isInaccessible ? null : retryAction} />
+  );
 }

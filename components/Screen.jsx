@@ -8,14 +8,20 @@ import { WhenFocused } from './WhenFocused';
 /** Centres its children within the page's margins and maximum width. */
 export function PageColumn({ isWide, className = '', children }) {
   const widthClass = isWide ? 'max-w-wide' : 'max-w-page';
-  return <View className={`mx-auto w-full px-5 md:px-8 ${widthClass} ${className}`}>{children}</View>;
+  return (
+    <View className={`mx-auto w-full px-5 md:px-8 ${widthClass} ${className}`}>{children}</View>
+  );
 }
 
 /** Keeps content clear of the status bar, the notch and, on Android, the keyboard. */
 export function SafeFrame({ children }) {
   const { top, left, right } = useSafeAreaInsets();
   return (
-    <KeyboardAvoidingView behavior="padding" enabled={Platform.OS === 'android'} style={{ flex: 1 }}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      enabled={Platform.OS === 'android'}
+      style={{ flex: 1 }}
+    >
       <View
         role="main"
         className="flex-1 bg-page"

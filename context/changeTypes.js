@@ -60,7 +60,8 @@ export const CHANGE_TYPES = {
     getTarget: ({ items }) => items[0].id,
     sendRequest: (api, { seriesId, occurrenceId, repeats, items }) =>
       api.addAgendaItems(seriesId, repeats ? null : occurrenceId, items),
-    getLabel: ({ items }) => (items.length === 1 ? `“${items[0].title}”` : 'A list of agenda items'),
+    getLabel: ({ items }) =>
+      items.length === 1 ? `“${items[0].title}”` : 'A list of agenda items',
     getText: ({ items }) => items.map(({ title }) => title).join('\n'),
   },
   agendaOrder: {

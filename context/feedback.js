@@ -36,6 +36,11 @@ export function createFeedbackStore() {
     showToast: (message, undo) => store.setState({ toast: { message, undo } }),
     dismissToast: () => store.setState({ toast: null }),
     offerUpdate: (applyUpdate) => store.setState({ applyUpdate }),
+    /** Dismisses the dialog and the error banner, which belong to the screen that caused them. */
+    dismissScreenFeedback() {
+      store.getState().dialog?.close(null);
+      store.setState({ error: null });
+    },
     /** Removes everything that could show one user's data to the next. */
     clear: () => store.setState({ dialog: null, error: null, toast: null }),
   };

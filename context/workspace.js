@@ -41,5 +41,5 @@ export async function openWorkspace({ userId, api, device, connection, feedback 
     feedback,
   });
   const sync = createSync({ userId, api, cache, queue, connection });
-  return { userId, api, cache, drafts, settings, queue, sync };
+  return { id: device.createId(), userId, api, cache, drafts, settings, queue, sync };
 }

@@ -8,7 +8,9 @@ export function useCarryOver({ id, agenda, nextId }) {
   const feedback = useFeedback();
   const mutation = useMutation(async (api) => {
     const { count, startAt } = await api.carryOverAgenda(id);
-    feedback.showToast(`${formatCount(count, 'item')} carried over to ${formatMediumDate(startAt)}`);
+    feedback.showToast(
+      `${formatCount(count, 'item')} carried over to ${formatMediumDate(startAt)}`,
+    );
   });
   const items = agenda.filter(({ done, repeats, carriedTo }) => !done && !repeats && !carriedTo);
   return { ...mutation, itemCount: nextId ? items.length : 0 };

@@ -1,7 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import { formatCount } from '../domain/text';
 import { isUpcoming } from '../utils/dates';
 import { isSeries } from '../utils/meetings';
+import { useCloseRoute } from './useCloseRoute';
 import { useMutation } from './useMutation';
 import { useFeedback } from './useStores';
 
@@ -36,7 +36,7 @@ function buildDialog(detail) {
 export function useDeleteMeeting(detail) {
   const { id, seriesId } = detail;
   const feedback = useFeedback();
-  const navigation = useNavigation();
+  const closeRoute = useCloseRoute();
 
   const restoration = useMutation((api, { scope, notify }) =>
     scope === 'all'
@@ -57,7 +57,7 @@ export function useDeleteMeeting(detail) {
       await api.cancelOccurrence(id, { notify, following: true });
       feedback.showToast('The series now ends before this date');
     }
-    if (navigation.isFocused()) navigation.goBack();
+    closeRoute();
   });
 
   return async function confirmDeletion() {

@@ -4,12 +4,16 @@ import { useMutation } from './useMutation';
 import { useWorkspace } from './useStores';
 
 /**
- * Form state whose edits are persisted as the draft `draftName`, so they survive a reload or an
- * expired session. `validate(values)` returns `{ field: message }`. `onSubmit(api, values)` may
- * return false to keep the form open; any other result clears the draft and goes to `onSuccess`.
+ * Form state whose edits are persisted as a draft, so they survive a reload or an expired session.
+ *
+ *   draftName   the draft's storage key
+ *   validate    (values) => { field: message }
+ *   onSubmit    (api, values, { setValue, setErrors }) => false to keep the draft, or any result
+ *   onSuccess   receives that result
+ *   isQueued    true if onSubmit only adds to the write queue, and so must not wait for the server
  */
-export function useForm({ draftName, initialValues, validate, onSubmit, onSuccess }) {
-  const { drafts } = useWorkspace();
+export function useForm({ draftName, initialValues, validate, onSubmit, onSuccess, isQueued }) {
+  const { api, drafts } = useWorkspace();
   const draft = useStore(drafts, (state) => state[draftName]);
   const [errors, setErrors] = useState({});
   const values = { ...initialValues, ...draft };
@@ -21,28 +25,33 @@ export function useForm({ draftName, initialValues, validate, onSubmit, onSucces
     setErrors((current) => ({ ...current, [field]: null }));
   }
 
+  function checkValues() {
+    const validationErrors = validate(values);
+    setErrors(validationErrors);
+    return !Object.values(validationErrors).some(Boolean);
+  }
+
+  async function saveValues() {
+    if (!checkValues()) return;
+    const result = await onSubmit(api, values, { setValue, setErrors });
+    if (result === false) return;
+    onSuccess?.(result);
+    discardDraft();
+  }
+
   function showFieldErrors({ fields }) {
     const hasFields = Boolean(fields) && Object.keys(fields).every((field) => field in values);
     if (hasFields) setErrors(fields);
     return hasFields;
   }
 
-  const mutation = useMutation(async (api) => {
-    const validationErrors = validate(values);
-    setErrors(validationErrors);
-    if (Object.values(validationErrors).some(Boolean)) return;
-
-    const result = await onSubmit(api, values, { setValue, setErrors });
-    if (result === false) return;
-    onSuccess?.(result);
-    discardDraft();
-  }, showFieldErrors);
+  const mutation = useMutation(saveValues, showFieldErrors);
 
   return {
     values,
     isDirty: Object.keys(values).some((field) => values[field] !== initialValues[field]),
     isSubmitting: mutation.isPending,
-    submit: () => mutation.run(),
+    submit: () => (isQueued ? saveValues() : checkValues() && mutation.run()),
     discardDraft,
     getFieldProps: (field) => ({
       value: values[field],

@@ -1,4 +1,4 @@
-import { useContext } from 'react';
+import { useContext, useState } from 'react';
 import { useStore } from 'zustand';
 import { StoresContext, WorkspaceContext } from '../context/stores';
 
@@ -6,6 +6,9 @@ export const useStores = () => useContext(StoresContext);
 export const useWorkspace = () => useContext(WorkspaceContext);
 export const useFeedback = () => useStores().feedback;
 export const useCurrentUser = () => useStore(useStores().session, (state) => state.user);
+
+/** A uuid that is stable while the caller is mounted, which makes a create request idempotent. */
+export const useClientId = () => useState(useStores().device.createId)[0];
 
 function usePersistentValue(store, name, defaultValue) {
   const value = useStore(store, (state) => state[name]);

@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import useSWR, { useSWRConfig } from 'swr';
 import { KEYS } from '../utils/cacheKeys';
+import { useToday } from './useClock';
 import { useStores, useWorkspace } from './useStores';
 
 /** Runs the write queue, live updates and prefetching while the caller is mounted. */
@@ -9,9 +10,12 @@ export function useSync() {
   const { session } = useStores();
   const { sync, queue } = useWorkspace();
   const { mutate } = useSWRConfig();
+  const today = useToday();
 
   useSWR(KEYS.me, { onSuccess: session.updateUser });
   useEffect(() => sync.start(mutate), [sync, mutate]);
+  // The range of KEYS.upcoming starts today, so it is stale once the day ends.
+  useEffect(() => () => void sync.revalidateAll(), [sync, today]);
 
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (appState) => {

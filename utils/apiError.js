@@ -7,6 +7,11 @@ export class ApiError extends Error {
     Object.assign(this, { name: 'ApiError', status, fields, note });
   }
 
+  /** True if the request failed to connect. A timeout is not counted. */
+  get isOffline() {
+    return this.message === OFFLINE_MESSAGE;
+  }
+
   /** True if a retry of the same request may succeed. */
   get isTransient() {
     return this.status === 0 || this.status === 429 || this.status >= 500;

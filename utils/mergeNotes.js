@@ -5,11 +5,13 @@ const splitLines = (text) => (text === '' ? [] : text.split('\n'));
 /** Keeps every line that either side wrote: common lines once, and no replaced base line. */
 function resolveConflict({ a: localLines, o: baseLines, b: remoteLines }) {
   const isNewLine = (line) => !baseLines.includes(line);
-  return diffComm(localLines, remoteLines).flatMap(({ common, buffer1: local, buffer2: remote }) => {
-    if (common) return common;
-    const lines = isNewLine(remote[0]) ? [...remote, ...local] : [...local, ...remote];
-    return lines.filter(isNewLine);
-  });
+  return diffComm(localLines, remoteLines).flatMap(
+    ({ common, buffer1: local, buffer2: remote }) => {
+      if (common) return common;
+      const lines = isNewLine(remote[0]) ? [...remote, ...local] : [...local, ...remote];
+      return lines.filter(isNewLine);
+    },
+  );
 }
 
 /** Three-way merges two edits of `base` by line. `hasConflict` is true if the edits overlap. */

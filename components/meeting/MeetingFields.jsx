@@ -21,7 +21,11 @@ export function MeetingFields({ form, autoFocus }) {
     <>
       <TextField label="Title" autoFocus={autoFocus} {...getInputProps('title')} />
       <View className="flex-row flex-wrap gap-3">
-        <DateField label="Date" className="shrink grow basis-[10.5rem]" {...getInputProps('date')} />
+        <DateField
+          label="Date"
+          className="shrink grow basis-[10.5rem]"
+          {...getInputProps('date')}
+        />
         <DateField
           label="Start time"
           mode="time"

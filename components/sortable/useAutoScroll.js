@@ -47,7 +47,10 @@ export function useAutoScroll() {
     }
 
     stopAutoScroll();
-    timerRef.current = setInterval(() => listRef.current?.measureInWindow(scrollOneFrame), FRAME_MS);
+    timerRef.current = setInterval(
+      () => listRef.current?.measureInWindow(scrollOneFrame),
+      FRAME_MS,
+    );
   }
 
   function setAnimatedValues(animatedValues) {

@@ -1,0 +1,75 @@
+import dayjs from 'dayjs';
+import countBy from 'lodash/countBy';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Button } from '../../components/Button';
+import { IconButton } from '../../components/IconButton';
+import { MonthGrid } from '../../components/MonthGrid';
+import { NewMeetingButton } from '../../components/NewMeetingButton';
+import { OccurrenceRow } from '../../components/OccurrenceRow';
+import { QueryFallback } from '../../components/QueryFallback';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { Section } from '../../components/Section';
+import { Text } from '../../components/Text';
+import { useCurrentMinute } from '../../hooks/useClock';
+import { useQuery } from '../../hooks/useQuery';
+import { getMonthKey } from '../../utils/cacheKeys';
+import { addMonths, formatLongDate, toDay, toMonth } from '../../utils/dates';
+
+function DayList({ query, day, now }) {
+  if (!query.data) return <QueryFallback query={query} />;
+  const occurrences = query.data.filter(({ startAt }) => toDay(startAt) === day);
+  if (occurrences.length === 0) {
+    return (
+      <Text tone="muted" className="px-0.5">
+        No meetings on this day. Press + to plan one.
+      </Text>
+    );
+  }
+  return occurrences.map((occurrence) => (
+    <OccurrenceRow key={occurrence.id} occurrence={occurrence} now={now} />
+  ));
+}
+
+export function Calendar() {
+  const now = useCurrentMinute();
+  const today = toDay(now);
+  // Null follows today, also past midnight.
+  const [pickedDay, setPickedDay] = useState(null);
+  const selectedDay = pickedDay ?? today;
+  const month = toMonth(selectedDay);
+  const query = useQuery(getMonthKey(month));
+  const meetingCounts = countBy(
+    query.data?.filter(({ cancelled }) => !cancelled),
+    ({ startAt }) => toDay(startAt),
+  );
+
+  function changeMonth(offset) {
+    const firstDay = addMonths(`${month}-01`, offset);
+    setPickedDay(toMonth(firstDay) === toMonth(today) ? null : firstDay);
+  }
+
+  const header = (
+    <ScreenHeader eyebrow={dayjs(month).format('YYYY')} title={dayjs(month).format('MMMM')}>
+      <Button label="Today" variant="secondary" isCompact onPress={() => setPickedDay(null)} />
+      <IconButton icon="chevron-back" label="Previous month" onPress={() => changeMonth(-1)} />
+      <IconButton icon="chevron-forward" label="Next month" onPress={() => changeMonth(1)} />
+    </ScreenHeader>
+  );
+
+  return (
+    <Screen isWide header={header} floatingButton={<NewMeetingButton day={selectedDay} />}>
+      <View className="lg:flex-row lg:items-start lg:gap-8">
+        <View className="lg:flex-1">
+          <MonthGrid {...{ month, meetingCounts, selectedDay, today }} onSelect={setPickedDay} />
+        </View>
+        <View className="lg:-mt-6 lg:flex-1">
+          <Section title={formatLongDate(selectedDay)}>
+            <DayList query={query} day={selectedDay} now={now} />
+          </Section>
+        </View>
+      </View>
+    </Screen>
+  );
+}

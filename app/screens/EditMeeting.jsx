@@ -1,0 +1,82 @@
+import { MeetingFields } from '../../components/meeting/MeetingFields';
+import { Notice } from '../../components/Notice';
+import { NotifyCheckbox } from '../../components/NotifyCheckbox';
+import { FormSheet } from '../../components/Sheet';
+import { useCloseRoute } from '../../hooks/useCloseRoute';
+import { useForm } from '../../hooks/useForm';
+import { useFeedback } from '../../hooks/useStores';
+import { formatLongDate } from '../../utils/dates';
+import {
+  getChangedFields,
+  getMeetingValues,
+  hasScheduleChange,
+  hasSeriesChange,
+  validateMeetingValues,
+} from '../../utils/meetingForm';
+import { isSeries } from '../../utils/meetings';
+
+const SCOPE_DIALOG = {
+  icon: 'repeat',
+  title: 'Change which meetings?',
+  message: 'This meeting repeats. Past meetings keep their times.',
+  choices: [
+    { scope: 'this', label: 'This occurrence only' },
+    { scope: 'all', label: 'All occurrences', variant: 'secondary' },
+  ],
+};
+
+const buildKeptTimeDialog = ({ appliesFrom }) => ({
+  icon: 'time-outline',
+  title: 'This one keeps its time',
+  message: appliesFrom
+    ? `It has already started, so the change applies from ${formatLongDate(appliesFrom)}.`
+    : 'It has already started, and there is no later meeting to change.',
+  choices: [],
+  cancelLabel: 'OK',
+});
+
+export function EditMeeting({ detail }) {
+  const feedback = useFeedback();
+  const initialValues = getMeetingValues(detail);
+
+  async function saveChanges(api, values) {
+    const changes = getChangedFields(initialValues, values);
+    if (Object.keys(changes).length === 0) return true;
+
+    const needsScope = isSeries(detail) && !hasSeriesChange(changes);
+    const choice = needsScope ? await feedback.showDialog(SCOPE_DIALOG) : { scope: 'all' };
+    if (!choice) return false;
+
+    const body = { scope: choice.scope, occurrenceId: detail.id, ...changes };
+    const { keptTime } = await api.updateMeeting(detail.seriesId, body, { notify: values.notify });
+    if (keptTime) await feedback.showDialog(buildKeptTimeDialog(keptTime));
+    return true;
+  }
+
+  const form = useForm({
+    draftName: `editMeeting:${detail.id}`,
+    initialValues,
+    validate: validateMeetingValues,
+    onSubmit: saveChanges,
+    onSuccess: useCloseRoute(),
+  });
+  const changes = getChangedFields(initialValues, form.values);
+
+  return (
+    <FormSheet title="Edit meeting" form={form}>
+      <MeetingFields form={form} />
+      {isSeries(detail) && hasSeriesChange(changes) && (
+        <Notice
+          icon="repeat"
+          message="Changing how a meeting repeats applies to the whole series."
+        />
+      )}
+      {detail.meeting.participants.length > 1 && hasScheduleChange(changes) && (
+        <NotifyCheckbox
+          subtitle="Tell the other participants if a coming meeting changes"
+          {...form.getFieldProps('notify')}
+        />
+      )}
+    </FormSheet>
+  );
+}

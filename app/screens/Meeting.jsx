@@ -1,0 +1,50 @@
+import { useEffect } from 'react';
+import { View } from 'react-native';
+import { ActionItemsSection } from '../../components/meeting/ActionItemsSection';
+import { AgendaSection } from '../../components/meeting/AgendaSection';
+import { CancelledNotice } from '../../components/meeting/CancelledNotice';
+import { MeetingHeader } from '../../components/meeting/MeetingHeader';
+import { NoteSection } from '../../components/meeting/NoteSection';
+import { QueryFallback } from '../../components/QueryFallback';
+import { Screen } from '../../components/Screen';
+import { useLayout } from '../../hooks/useLayout';
+import { useDetail } from '../../hooks/useMeeting';
+
+function MeetingSections({ detail }) {
+  const { hasTwoColumns } = useLayout();
+  const noteSection = <NoteSection occurrenceId={detail.id} serverNote={detail.note} />;
+  return (
+    <View className="flex-row gap-8">
+      <View className="flex-[3]">
+        <AgendaSection detail={detail} />
+        {!hasTwoColumns && noteSection}
+        <ActionItemsSection
+          occurrenceId={detail.id}
+          meeting={detail.meeting}
+          actionItems={detail.actionItems}
+          earlierActionItems={detail.earlierActionItems}
+        />
+      </View>
+      {hasTwoColumns && <View className="flex-[2]">{noteSection}</View>}
+    </View>
+  );
+}
+
+export function Meeting({ navigation, route }) {
+  const query = useDetail(route.params.occurrenceId);
+  const detail = query.data;
+  const title = detail?.title ?? 'Meeting';
+
+  useEffect(() => navigation.setOptions({ title }), [navigation, title]);
+
+  return (
+    <Screen isWide header={<MeetingHeader detail={detail} />}>
+      {detail?.cancelled && <CancelledNotice detail={detail} />}
+      {detail ? (
+        <MeetingSections key={detail.id} detail={detail} />
+      ) : (
+        <QueryFallback query={query} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,17 @@
+import { EmptyState } from '../../components/EmptyState';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+
+export function NotFound({ navigation }) {
+  const openToday = () => navigation.popTo('Tabs', { screen: 'Today' });
+  return (
+    <Screen header={<ScreenHeader eyebrow="Vestry" title="Page not found" />}>
+      <EmptyState
+        icon="compass-outline"
+        title="There is nothing at this address"
+        message="The link may be incomplete or out of date."
+        action={{ label: 'Go to Today', onPress: openToday }}
+      />
+    </Screen>
+  );
+}
