@@ -5,7 +5,7 @@ import { PALETTE } from './palette.js';
  * Renders every mail and printout. A document is plain data, and every string in it is escaped:
  *
  *   subject, title   required
- *   header           { name, iconUrl } of the sender
+ *   header           { brand, organisation? }; text only, because mail clients block remote images
  *   eyebrow          a label above the title; rendered in upper case, so never user input
  *   paragraphs       [string]
  *   code             a sign-in code
@@ -25,7 +25,7 @@ const STYLES = {
   body: `margin:0;background:${page};color:${ink};font:16px/1.5 ${FONT}`,
   container: 'max-width:560px;margin:0 auto;padding:32px 20px;word-break:break-word',
   header: 'margin:0 0 32px;font-size:18px;font-weight:700',
-  icon: `margin-right:10px;border-radius:9px;background:${accent};vertical-align:middle`,
+  brand: `display:inline-block;margin-right:10px;padding:4px 12px;border-radius:10px;background:${accent};color:${page}`,
   eyebrow: `margin:0 0 4px;color:${accent};${UPPERCASE_LABEL}`,
   title: 'margin:0 0 14px;font-size:28px;line-height:1.2;letter-spacing:-0.5px',
   paragraph: 'margin:0 0 10px',
@@ -53,10 +53,8 @@ const renderElement = (tag, style, html) => `<${tag} style="${STYLES[style]}">${
 const renderTextElement = (tag, style, text) =>
   text ? renderElement(tag, style, escape(text).replace(/\n/g, '<br>')) : '';
 
-function renderHeaderHtml({ name, iconUrl }) {
-  const icon = `<img src="${escape(iconUrl)}" alt="" width="32" height="32" style="${STYLES.icon}">`;
-  return renderElement('p', 'header', icon + escape(name));
-}
+const renderHeaderHtml = ({ brand, organisation }) =>
+  renderElement('p', 'header', renderTextElement('span', 'brand', brand) + escape(organisation));
 
 function renderCheckboxCell(ticked) {
   const box = `<div style="${STYLES.box};color:${ticked ? accent : muted}">${ticked ? '✓' : ''}</div>`;
@@ -125,7 +123,7 @@ export function renderDocumentText(document) {
     ...sections.map(renderSectionText),
     link && `${link.label}:\n${link.url}`,
     document.footnote,
-    header?.name,
+    header && [header.brand, header.organisation].filter(Boolean).join(' · '),
   ];
   return `${parts.filter(Boolean).join('\n\n')}\n`;
 }

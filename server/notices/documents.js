@@ -48,6 +48,8 @@ export const buildInvitationDocument = (context, meeting, email) => ({
       formatSignInHelp(email),
     ],
   }),
+  // The invitee may sign in weeks later, when a link to one occurrence would be out of date.
+  link: getHomeLink(context.settings),
   footnote: formatIntroduction(context.settings),
 });
 

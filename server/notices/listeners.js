@@ -41,6 +41,7 @@ const createStatusListener =
 
 function notifyOfMove({ series, scope, before, after, recurrenceChanged }, context) {
   if (hasEnded(context, before) && hasEnded(context, after)) return;
+  if (scope === 'this' && after.cancelled) return;
   const meeting = { series, occurrence: after, isWholeSeries: scope === 'all' };
   const document = recurrenceChanged
     ? buildRecurrenceChangedDocument(context, meeting)

@@ -21,7 +21,7 @@ async function setUpFeed(t, meetingOverrides) {
 }
 
 test('ical.js reads the occurrences that the API lists from 90 days back to a year ahead', async (t) => {
-  const { app, ruth, fetchEvents } = await setUpFeed(t, { startAt: '2026-06-02T09:00:00-05:00' });
+  const { ruth, fetchEvents } = await setUpFeed(t, { startAt: '2026-06-02T09:00:00-05:00' });
   await createMeeting(ruth, {
     startAt: '2027-01-31T19:30:00Z',
     timeZone: 'Europe/London',

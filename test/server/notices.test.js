@@ -94,6 +94,21 @@ test('cancelling an occurrence that has ended mails nobody', async (t) => {
   assert.deepEqual(await drainMails(app), []);
 });
 
+test('ending the series from a past occurrence announces the first upcoming one', async (t) => {
+  const { app, ruth, occurrenceId } = await setUpParticipants(t);
+  app.clock.set('2027-03-17T12:00:00Z');
+  await ruth.delete(`/occurrences/${occurrenceId}?following=true&notify=true`);
+  const [mail] = await drainMails(app);
+  assert.equal(mail.subject, 'Cancelled: Staff meeting, Tuesday 23 March 2027, 9:00 AM CDT');
+});
+
+test('moving a cancelled occurrence mails nobody', async (t) => {
+  const fixture = await setUpParticipants(t);
+  await fixture.ruth.delete(`/occurrences/${fixture.occurrenceId}`);
+  await moveOccurrence(fixture, 'notify=true');
+  assert.deepEqual(await drainMails(fixture.app), []);
+});
+
 test('restoring an occurrence with notify=true retracts the cancellation', async (t) => {
   const { app, ruth, occurrenceId } = await setUpParticipants(t);
   await ruth.delete(`/occurrences/${occurrenceId}`);

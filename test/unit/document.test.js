@@ -81,7 +81,7 @@ test('M1: markup is escaped in every field of a mail or printout', () => {
   const input = '"><b>Q&A</b>';
   const html = renderDocumentHtml({
     subject: input,
-    header: { name: input, iconUrl: input },
+    header: { brand: input, organisation: input },
     eyebrow: input,
     title: input,
     paragraphs: [input],
