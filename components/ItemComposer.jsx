@@ -8,7 +8,7 @@ import { Icon } from './Icon';
 import { TextBox } from './TextField';
 
 /** Returns the agenda item titles in `text`: one for each line, without bullets or numbers. */
-export const parseTitles = (text) =>
+const parseTitles = (text) =>
   splitPastedList(text).map((line) => normalizeText(TEXT_RULES.agendaItem, line));
 
 /**

@@ -16,14 +16,13 @@ function MeetingActionItem({ item, occurrenceId, meeting, today }) {
   const roles = getRoles(meeting, useWorkspace().userId, item);
   // A completed item from an earlier occurrence leaves this screen.
   const toggleItem = useToggleActionItem({ offersUndo: item.occurrenceId !== occurrenceId });
-  const assignee = meeting.participants.find(({ id }) => id === item.assignee.id) ?? item.assignee;
   const openEditor = () =>
     navigation.navigate('ActionItemEditor', { occurrenceId, itemId: item.id });
 
   return (
     <ActionItemRow
       item={item}
-      detail={getDisplayName(assignee)}
+      detail={getDisplayName(item.assignee)}
       today={today}
       onToggle={hasPermission(roles, 'setActionStatus') ? toggleItem : undefined}
       onPress={hasPermission(roles, 'editActionItems') ? openEditor : undefined}
