@@ -69,9 +69,10 @@ test('P3: a code still works after every link in the mails has been fetched', as
   await app.anonymousClient.post('/auth/code', { email: INVITEE });
   const code = await smtp.waitForCode(INVITEE);
 
-  const links = getInviteeMails().flatMap(({ text, html }) =>
-    (text + html).match(/https:[^\s"]+/g),
+  const links = getInviteeMails().flatMap(
+    ({ text, html }) => (text + html).match(/https:[^\s"]+/g) ?? [],
   );
+  assert.notEqual(links.length, 0);
   for (const { pathname, search } of links.map((link) => new URL(link))) {
     await (await fetch(app.url + pathname + search)).text();
   }
