@@ -1,8 +1,8 @@
 import nativewind from 'nativewind/preset';
 import { PALETTE } from './domain/palette.js';
 
-const mapEntries = (object, change) => Object.fromEntries(Object.entries(object).map(change));
-const variables = (colours) => mapEntries(colours, ([name, colour]) => [`--${name}`, colour]);
+const mapEntries = (object, mapper) => Object.fromEntries(Object.entries(object).map(mapper));
+const toVariables = (colours) => mapEntries(colours, ([name, colour]) => [`--${name}`, colour]);
 
 // Spacing is in pixels and text in rem, so that a larger text size is spent on the text alone.
 const spacing = Object.fromEntries(
@@ -13,7 +13,7 @@ export default {
   content: ['./app/**/*.jsx', './components/**/*.{js,jsx}'],
   presets: [nativewind],
   theme: {
-    // Each colour is a variable that follows the system's theme, so no class needs a dark: twin.
+    // Each colour is a variable that follows the system's theme, so no class needs a dark: variant.
     colors: {
       ...mapEntries(PALETTE.light, ([name]) => [name, `var(--${name})`]),
       transparent: 'transparent',
@@ -26,13 +26,14 @@ export default {
       'space-bold': 'SpaceGrotesk_700Bold',
     },
     borderRadius: { box: '8px', control: '16px', card: '18px', dialog: '28px', full: '9999px' },
+    boxShadow: { floating: '0px 4px 10px rgba(15, 23, 42, 0.12)' },
     maxWidth: { full: '100%', dialog: '400px', sheet: '560px', page: '800px', wide: '1200px' },
   },
   plugins: [
     ({ addBase }) =>
       addBase({
-        ':root': variables(PALETTE.light),
-        '@media (prefers-color-scheme: dark)': { ':root': variables(PALETTE.dark) },
+        ':root': toVariables(PALETTE.light),
+        '@media (prefers-color-scheme: dark)': { ':root': toVariables(PALETTE.dark) },
       }),
   ],
 };

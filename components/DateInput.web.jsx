@@ -1,5 +1,5 @@
 import { LIMITS } from '../domain/limits';
-import { getInputClasses } from './Field';
+import { getInputClasses, useFocusOnError } from './Field';
 
 const DATE_RANGE = { min: `${LIMITS.firstYear}-01-01`, max: `${LIMITS.lastYear}-12-31` };
 
@@ -8,6 +8,8 @@ const INCOMPLETE_VALUE = 'incomplete';
 
 /** The browser's date or time input. */
 export function DateInput({ label, mode, value, error, onChange, onSubmit }) {
+  const inputRef = useFocusOnError(error);
+
   function handleInput({ target }) {
     const newValue = target.validity.badInput ? INCOMPLETE_VALUE : target.value;
     if (newValue !== value) onChange(newValue);
@@ -15,6 +17,7 @@ export function DateInput({ label, mode, value, error, onChange, onSubmit }) {
 
   return (
     <input
+      ref={inputRef}
       type={mode}
       aria-label={label}
       aria-invalid={Boolean(error)}

@@ -1,9 +1,19 @@
+import { useEffect, useRef } from 'react';
 import { View } from 'react-native';
 import { ErrorText } from './Announcement';
 import { Text } from './Text';
 
 export const getInputClasses = (error) =>
   `min-h-12 rounded-control border bg-card px-4 py-3 ${error ? 'border-overdue' : 'border-edge'}`;
+
+/** Returns a ref for an input. A new `error` focuses it, which also scrolls it into view. */
+export function useFocusOnError(error) {
+  const inputRef = useRef(null);
+  useEffect(() => {
+    if (error) inputRef.current.focus();
+  }, [error]);
+  return inputRef;
+}
 
 /** Lays out a form control with its visible label, hint and error. */
 export function Field({ label, hint, error, className = '', children }) {

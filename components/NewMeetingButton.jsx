@@ -9,7 +9,7 @@ export function NewMeetingButton({ day }) {
     <Touchable
       aria-label="New meeting"
       onPress={() => navigation.navigate('NewMeeting', day && { day })}
-      className="absolute bottom-3 right-5 h-14 w-14 items-center justify-center rounded-card bg-fill shadow-lg md:bottom-8 md:right-8"
+      className="absolute bottom-3 right-5 h-14 w-14 items-center justify-center rounded-card bg-fill shadow-floating md:bottom-8 md:right-8"
     >
       <Icon name="add" size={30} tone="onfill" />
     </Touchable>

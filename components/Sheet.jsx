@@ -50,8 +50,11 @@ export function Sheet({ title, subtitle, footer, onClose, children }) {
   );
 }
 
-/** A Sheet for a `form` from useForm. It asks for confirmation before discarding edits. */
-export function FormSheet({ form, submitLabel = 'Save', ...sheetProps }) {
+/**
+ * A Sheet for a `form` from useForm. It asks for confirmation before discarding edits. `footer`
+ * stays visible above the submit button.
+ */
+export function FormSheet({ form, submitLabel = 'Save', footer, ...sheetProps }) {
   const navigation = useNavigation();
   const feedback = useFeedback();
 
@@ -72,7 +75,12 @@ export function FormSheet({ form, submitLabel = 'Save', ...sheetProps }) {
   return (
     <Sheet
       onClose={closeForm}
-      footer={<Button label={submitLabel} isBusy={form.isSubmitting} onPress={form.submit} />}
+      footer={
+        <>
+          {footer}
+          <Button label={submitLabel} isBusy={form.isSubmitting} onPress={form.submit} />
+        </>
+      }
       {...sheetProps}
     />
   );

@@ -15,7 +15,7 @@ export function TabBar({ tabs, activeName, onSelect }) {
     >
       <View
         role="tablist"
-        className="mx-auto w-full max-w-sheet flex-row flex-wrap rounded-[32px] border border-line bg-card p-1 shadow-md"
+        className="mx-auto w-full max-w-sheet flex-row flex-wrap rounded-[32px] border border-line bg-card p-1 shadow-floating"
       >
         {tabs.map(({ name, title, icon }) => {
           const isActive = name === activeName;

@@ -1,5 +1,5 @@
 import { Platform, TextInput } from 'react-native';
-import { Field, getInputClasses } from './Field';
+import { Field, getInputClasses, useFocusOnError } from './Field';
 
 /** An unframed text input. Given `onSubmit`, Enter submits even if it is `multiline`. */
 export function TextBox({ label, onChange, onSubmit, multiline, className = '', ...props }) {
@@ -31,9 +31,11 @@ export function TextBox({ label, onChange, onSubmit, multiline, className = '', 
 }
 
 export function TextField({ label, hint, error, className = '', ...props }) {
+  const inputRef = useFocusOnError(error);
   return (
     <Field label={label} hint={hint} error={error}>
       <TextBox
+        ref={inputRef}
         label={label}
         aria-invalid={Boolean(error)}
         dataSet={{ grows: true, autofocus: props.autoFocus || undefined }}

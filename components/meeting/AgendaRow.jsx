@@ -86,7 +86,7 @@ export const AgendaRow = memo(function AgendaRow({
           />
         )}
         {onOpenMenu && (
-          <View className="w-11">
+          <View className="mr-1 w-11">
             {onDragStart && <DragHandle title={title} onDragStart={onDragStart} />}
           </View>
         )}
