@@ -26,14 +26,14 @@ export function deleteFollowingOccurrences(context, series, occurrence) {
   // A series always has an occurrence, so the first one is cancelled and never deleted.
   const isFirst = !findPreviousOccurrence(context, series, occurrence);
   if (isFirst) touchOccurrence(context, occurrence);
-  for (const stored of listStoredOccurrences(context, series, startAt)) {
-    excludeOccurrence(context, stored);
-  }
 
   if (isRecurring(series)) {
     const endSlot = getSlotFrom(series, isFirst ? startAt + 1 : startAt);
     const lastSlot = Math.min(endSlot - 1, getLastSlot(series, context.now));
     updateSeries(context, series, { recurrenceUntil: getSlotDate(series, lastSlot) });
+  }
+  for (const stored of listStoredOccurrences(context, series, startAt)) {
+    excludeOccurrence(context, series, stored);
   }
 
   if (firstRemoved) context.emit('occurrenceCancelled', { series, occurrence, following: true });

@@ -69,7 +69,12 @@ function changeDuration(context, series, edited, durationMin) {
 }
 
 /** Sets the start and duration of an occurrence of a non-recurring series, past or not. */
-function rescheduleSingle(context, series, edited, { startAt, durationMin = edited.durationMin }) {
+function rescheduleOccurrence(
+  context,
+  series,
+  edited,
+  { startAt, durationMin = edited.durationMin },
+) {
   updateSeries(context, series, { durationMin });
   saveOccurrence(context, edited, {
     slot: null,
@@ -95,13 +100,13 @@ function changeTiming(context, series, editedId, timing) {
   const getEdited = () => findOccurrence(context, series, editedId);
 
   if (isRecurring(series) && !isRecurring(timing)) removeRecurrence(context, series, getEdited());
-  if (!isRecurring(series)) {
-    rescheduleSingle(context, series, getEdited(), timing);
-  } else if (timing.durationMin !== undefined) {
+  if (!isRecurring(series)) rescheduleOccurrence(context, series, getEdited(), timing);
+  if (!isRecurring(timing)) return undefined;
+
+  if (timing.durationMin !== undefined) {
     changeDuration(context, series, getEdited(), timing.durationMin);
   }
-
-  if (isRecurring(timing) && timing.isNewPattern) {
+  if (timing.isNewPattern) {
     changeRecurrence(context, series, getEdited(), timing);
   } else if (timing.startAt !== getEdited().startAt) {
     return moveSeries(context, series, getEdited(), timing.startAt);

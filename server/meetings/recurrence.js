@@ -3,6 +3,7 @@ import sortBy from 'lodash/sortBy.js';
 import { hasStarted, saveOccurrence, touchOccurrence } from '../occurrences/occurrences.js';
 import {
   findSlotOnDate,
+  isSlotInBounds,
   getLastSlot,
   getSlotFrom,
   getSlotStart,
@@ -29,16 +30,23 @@ export function storeOccurrencesThrough(context, series, instant) {
   updateSeries(context, series, { firstSlot: Math.max(series.firstSlot, endSlot) });
 }
 
-/** Cancels a stored occurrence if a user has written to it, and deletes it otherwise. */
-export function excludeOccurrence(context, occurrence) {
-  if (occurrence.touched) saveOccurrence(context, occurrence, { cancelled: true });
-  else context.db.run('DELETE FROM occurrences WHERE id = ?', occurrence.id);
+/**
+ * Removes a stored occurrence from the schedule. Its row is cancelled and kept if a user has written
+ * to it, or if `series` would otherwise generate its slot again; any other row is deleted.
+ */
+export function excludeOccurrence(context, series, occurrence) {
+  const { id, slot, touched } = occurrence;
+  if (touched || (slot !== null && isSlotInBounds(series, slot, context.now))) {
+    saveOccurrence(context, occurrence, { cancelled: true });
+  } else {
+    context.db.run('DELETE FROM occurrences WHERE id = ?', id);
+  }
 }
 
 /** Excludes the stored occurrences that start at or after `from` and have not started. */
 function excludeUpcomingOccurrences(context, series, from) {
   const occurrences = listStoredOccurrences(context, series, Math.max(from, context.now + 1));
-  for (const occurrence of occurrences) excludeOccurrence(context, occurrence);
+  for (const occurrence of occurrences) excludeOccurrence(context, series, occurrence);
 }
 
 const clearSlots = ({ db }, series) =>
@@ -64,7 +72,7 @@ function assignSlots(context, series) {
       .map((instant) => findSlotOnDate(series, instant))
       .find((candidate) => candidate !== null && !usedSlots.has(candidate));
     if (slot === undefined) {
-      if (!hasStarted(context, occurrence)) excludeOccurrence(context, occurrence);
+      if (!hasStarted(context, occurrence)) excludeOccurrence(context, series, occurrence);
       continue;
     }
 
@@ -107,6 +115,18 @@ export function changeRecurrence(context, series, edited, { recurrence, monthlyB
   assignSlots(context, series);
 }
 
+/** An expired pattern resumes after now, and after any occurrence that a move left at its time. */
+function getFirstSlotForExtension({ db, now }, series) {
+  const lastSlot = getLastSlot(series, now);
+  if (getSlotStart(series, lastSlot) > now) return series.firstSlot;
+  const lastStart = db.getValue(
+    'SELECT max(originalStart) FROM occurrences WHERE seriesId = ? AND slot <= ?',
+    series.id,
+    lastSlot,
+  );
+  return Math.max(series.firstSlot, getSlotFrom(series, Math.max(now, lastStart) + 1));
+}
+
 /** Sets the end date (null for none). Returns the first upcoming occurrence it removes, if any. */
 export function changeEndDate(context, series, edited, recurrenceUntil) {
   const { now } = context;
@@ -118,8 +138,7 @@ export function changeEndDate(context, series, edited, recurrenceUntil) {
     recurrenceUntil === null ||
     (series.recurrenceUntil !== null && recurrenceUntil > series.recurrenceUntil);
   if (isExtension) {
-    // If the old end date is in the past, the slots between it and now are skipped.
-    const firstSlot = Math.max(series.firstSlot, getSlotFrom(series, now + 1));
+    const firstSlot = getFirstSlotForExtension(context, series);
     updateSeries(context, series, { recurrenceUntil, firstSlot });
     return undefined;
   }
@@ -129,7 +148,7 @@ export function changeEndDate(context, series, edited, recurrenceUntil) {
   const firstRemoved = findScheduledOccurrence(context, series, cutoff);
   // The edited occurrence's id must stay valid, for the open screen and for a retried request.
   if (edited.startAt >= cutoff) touchOccurrence(context, edited);
-  excludeUpcomingOccurrences(context, series, cutoff);
   updateSeries(context, series, { recurrenceUntil });
+  excludeUpcomingOccurrences(context, series, cutoff);
   return firstRemoved;
 }

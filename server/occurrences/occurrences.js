@@ -4,7 +4,7 @@
  */
 import { foldText } from '../../domain/fold.js';
 import { toIso } from '../time.js';
-import { getLastSlot, getSlotStart, isRecurring } from './pattern.js';
+import { isSlotInBounds, getSlotStart } from './pattern.js';
 
 /** An id encodes the pattern version and slot in which its occurrence was first generated. */
 const formatOccurrenceId = (series, slot) => `${series.id}_${series.patternVersion}_${slot}`;
@@ -55,10 +55,8 @@ export function findOccurrence(context, series, id) {
 
   const slot = parseInt(id.split('_')[2], 10);
   const isVirtual =
-    isRecurring(series) &&
     id === formatOccurrenceId(series, slot) &&
-    slot >= series.firstSlot &&
-    slot <= getLastSlot(series, now) &&
+    isSlotInBounds(series, slot, now) &&
     !isSlotStored(context, series, slot);
   return isVirtual ? createVirtualOccurrence(series, slot) : undefined;
 }

@@ -86,3 +86,7 @@ function getLastDay({ recurrenceUntil, startAt, timeZone }, now) {
 /** Returns the last slot on or before `recurrenceUntil` or, without one, the rolling horizon. */
 export const getLastSlot = (series, now) =>
   getSlotFromWallTime(series, getLastDay(series, now) + DAY_MS) - 1;
+
+/** Returns true if `slot` is within the bounds in which `series` generates virtual occurrences. */
+export const isSlotInBounds = (series, slot, now) =>
+  isRecurring(series) && slot >= series.firstSlot && slot <= getLastSlot(series, now);

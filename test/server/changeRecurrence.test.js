@@ -124,6 +124,14 @@ describe('a new end date', () => {
     assert.deepEqual(await fixture.getSchedule(2), ['03-02 09:00', '03-16 09:00']);
   });
 
+  test('does not duplicate an occurrence that a move left at its time', async (t) => {
+    const fixture = await setUpMeeting(t, { now: MARCH_10, recurrenceUntil: '2027-03-16' });
+    await fixture.editAll('03-09', { startAt: '2027-03-02T09:00:00-06:00' });
+    await fixture.editAll('03-09', { recurrenceUntil: '2027-03-23' });
+    const expected = ['03-02 09:00', '03-09 09:00', '03-16 09:00', '03-23 09:00'];
+    assert.deepEqual(await fixture.getSchedule(), expected);
+  });
+
   test('is rejected if it is before the first occurrence', async (t) => {
     const { sendEdit } = await setUpMeeting(t);
     const response = await sendEdit('all', '03-09', { recurrenceUntil: '2027-03-01' });
