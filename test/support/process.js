@@ -92,6 +92,7 @@ export async function startServerProcess({ smtp, env: envOverrides = {} }) {
     kill: () => sendSignal('SIGKILL'),
     restart: () => sendSignal('SIGTERM').then(start),
     waitForOutput: (text) => waitForOutput(runs.at(-1), text),
+    getPid: () => runs.at(-1).child.pid,
     getOutput: () => runs.map((run) => run.output).join(''),
     /** Kills the process and deletes its data. */
     close,
