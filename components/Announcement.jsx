@@ -5,12 +5,12 @@ import { Text } from './Text';
 /** Text that screen readers announce when it appears or changes. `children` must be a string. */
 export function Announcement({ children, role = 'status', ...props }) {
   useEffect(() => {
-    // iOS has no live regions.
-    if (Platform.OS === 'ios' && children) AccessibilityInfo.announceForAccessibility(children);
+    // On native platforms, Text does not support live regions.
+    if (Platform.OS !== 'web' && children) AccessibilityInfo.announceForAccessibility(children);
   }, [children]);
 
   return (
-    <Text role={role} aria-live={role === 'alert' ? 'assertive' : 'polite'} {...props}>
+    <Text role={role} {...props}>
       {children}
     </Text>
   );

@@ -16,6 +16,7 @@ function DragHandle({ title, onDragStart }) {
       aria-label={`Drag to reorder ${title}`}
       tabIndex={-1}
       delayPressIn={0}
+      blockNativeResponder
       onPressIn={onDragStart}
       dataSet={{ dragHandle: true }}
       className="h-13 w-11 items-center justify-center"

@@ -1,6 +1,7 @@
 import { useContext, useEffect, useRef } from 'react';
 import { Dimensions } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
+import useLatestCallback from 'use-latest-callback';
 import { PageScrollContext } from '../PageScrollView';
 
 const EDGE_SIZE = 96;
@@ -32,8 +33,11 @@ export function useAutoScroll() {
   const animatedValuesRef = useRef(null);
   const timerRef = useRef(null);
 
-  const stopAutoScroll = () => clearInterval(timerRef.current);
-  useEffect(() => () => clearInterval(timerRef.current), []);
+  const stopAutoScroll = useLatestCallback(() => {
+    clearInterval(timerRef.current);
+    page.setScrollEnabled(true);
+  });
+  useEffect(() => stopAutoScroll, [stopAutoScroll]);
 
   function startAutoScroll() {
     const { hoverOffset, activeCellSize, touchTranslate } = animatedValuesRef.current;
@@ -47,6 +51,8 @@ export function useAutoScroll() {
     }
 
     stopAutoScroll();
+    // Otherwise the page's native scroll gesture cancels the drag.
+    page.setScrollEnabled(false);
     timerRef.current = setInterval(
       () => listRef.current?.measureInWindow(scrollOneFrame),
       FRAME_MS,
