@@ -23,7 +23,7 @@ const loginLines = Object.values(PEOPLE).map(
 const banner = `
   Vestry is running. Ctrl-C stops it.
 
-    In a browser   ${browserUrl}
+    In a browser   ${browserUrl}  (the first load builds the app, and is slow)
     In Expo Go     ${phoneUrl.replace(/^http/, 'exp')}
 
   Sign in as one of the sample church, or with any other address to start empty.

@@ -145,6 +145,26 @@ test('a permanent failure is reported on the invitation and in GET /team', async
   assert.equal((await getFailingMails())[0].gaveUp, true);
 });
 
+test('a permanent failure is deleted after 30 days', async (t) => {
+  const { app, smtp, sendInvitation } = await setUpSmtp(t);
+  smtp.rejectRecipient(INVITEE);
+  await sendInvitation();
+  app.clock.advance(31 * DAY_MS);
+  await app.server.runJob('outboxCleanup');
+  assert.equal(app.db.getValue('SELECT count(*) FROM outbox'), 0);
+});
+
+test('deactivating a user deletes their unsent mail', async (t) => {
+  const { smtp, admin, flushAfter, getInviteeMails } = await setUpSmtp(t);
+  await smtp.stop();
+  const user = await admin.post('/users', { email: INVITEE, displayName: 'Curate' });
+  await flushAfter(0);
+  await admin.patch(`/users/${user.id}`, { active: false });
+  await smtp.start();
+  await flushAfter(HOUR_MS);
+  assert.deepEqual(getInviteeMails(), []);
+});
+
 test('withdrawing an invitation deletes its unsent mail', async (t) => {
   const fixture = await setUpSmtp(t);
   const { smtp, admin, meeting } = fixture;
