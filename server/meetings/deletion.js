@@ -21,7 +21,7 @@ export function setOccurrenceCancelled(context, series, occurrence, cancelled) {
 /** Ends `series` before `occurrence` ("This and following"). */
 export function deleteFollowingOccurrences(context, series, occurrence) {
   const { startAt } = occurrence;
-  const firstRemoved = findScheduledOccurrence(context, series, startAt);
+  const firstRemoved = findScheduledOccurrence(context, series, Math.max(startAt, context.now));
 
   // A series always has an occurrence, so the first one is cancelled and never deleted.
   const isFirst = !findPreviousOccurrence(context, series, occurrence);
@@ -36,7 +36,9 @@ export function deleteFollowingOccurrences(context, series, occurrence) {
     excludeOccurrence(context, series, stored);
   }
 
-  if (firstRemoved) context.emit('occurrenceCancelled', { series, occurrence, following: true });
+  if (firstRemoved) {
+    context.emit('occurrenceCancelled', { series, occurrence: firstRemoved, following: true });
+  }
   context.emit('meetingChanged', { seriesId: series.id });
 }
 

@@ -5,26 +5,33 @@
 import dayjs from 'dayjs';
 import timezone from 'dayjs/plugin/timezone.js';
 import utc from 'dayjs/plugin/utc.js';
-import memoize from 'lodash/memoize.js';
 import { DAY_MS, MINUTE_MS, toIso } from '../time.js';
 
 dayjs.extend(utc);
 dayjs.extend(timezone);
 
-/** utcOffset is the only result of the timezone plugin that is independent of the host's zone. */
-const computeOffset = (instant, timeZone) => dayjs(instant).tz(timeZone).utcOffset() * MINUTE_MS;
+const MINUTES_PER_DAY = DAY_MS / MINUTE_MS;
 
-/** Returns a memoized function from a day index (days since the epoch) to its offset at 00:00Z. */
-const getOffsetLookup = memoize((timeZone) =>
-  memoize((dayIndex) => computeOffset(dayIndex * DAY_MS, timeZone)),
-);
+/** Maps a time zone to a Map from minutes since the epoch to the UTC offset in milliseconds. */
+const offsetCache = new Map();
 
+function getCachedOffset(minute, timeZone) {
+  if (!offsetCache.has(timeZone)) offsetCache.set(timeZone, new Map());
+  const offsets = offsetCache.get(timeZone);
+  if (!offsets.has(minute)) {
+    // utcOffset is the only result of the timezone plugin that is independent of the host's zone.
+    const zonedTime = dayjs(minute * MINUTE_MS).tz(timeZone);
+    offsets.set(minute, zonedTime.utcOffset() * MINUTE_MS);
+  }
+  return offsets.get(minute);
+}
+
+/** Uses one cache entry per UTC day, except on a day on which the offset changes. */
 function getOffset(instant, timeZone) {
-  const lookUpOffset = getOffsetLookup(timeZone);
-  const dayIndex = Math.floor(instant / DAY_MS);
-  const offset = lookUpOffset(dayIndex);
-  const hasTransition = offset !== lookUpOffset(dayIndex + 1);
-  return hasTransition ? computeOffset(instant, timeZone) : offset;
+  const firstMinute = Math.floor(instant / DAY_MS) * MINUTES_PER_DAY;
+  const offset = getCachedOffset(firstMinute, timeZone);
+  const hasTransition = offset !== getCachedOffset(firstMinute + MINUTES_PER_DAY, timeZone);
+  return hasTransition ? getCachedOffset(Math.floor(instant / MINUTE_MS), timeZone) : offset;
 }
 
 export const toWallTime = (instant, timeZone) => instant + getOffset(instant, timeZone);
