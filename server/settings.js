@@ -7,7 +7,7 @@ import express from 'express';
 import { z } from 'zod';
 import { isAddress, parseAddresses } from '../domain/addresses.js';
 
-const WEB_ROOT = fileURLToPath(new URL('../dist', import.meta.url));
+const DEFAULT_WEB_ROOT = fileURLToPath(new URL('../dist', import.meta.url));
 
 const isLoopback = ({ hostname }) => /^(localhost|127(\.\d+){3}|\[::1\])$/i.test(hostname);
 const isOriginOnly = (url) => ['', '/'].includes(url.pathname) && !url.search && !url.hash;
@@ -106,6 +106,7 @@ const Environment = z.object({
   ).default('loopback'),
   DATABASE_FILE: requiredString.default('data/vestry.db'),
   BACKUP_DIR: requiredString.optional(),
+  WEB_ROOT: requiredString.default(DEFAULT_WEB_ROOT),
   EXPO_PUBLIC_SENTRY_DSN: defineSetting(
     'a Sentry DSN, such as https://key@sentry.example.org/1',
     (value) => new URL(z.url({ protocol: /^https?$/ }).parse(value)).origin,
@@ -159,7 +160,7 @@ export function readSettings(environment) {
     port: values.PORT,
     trustProxy: values.TRUST_PROXY,
     crashReportOrigin: values.EXPO_PUBLIC_SENTRY_DSN,
-    webRoot: WEB_ROOT,
+    webRoot: path.resolve(values.WEB_ROOT),
     ...resolveStoragePaths(values),
   };
 }

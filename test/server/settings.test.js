@@ -4,6 +4,7 @@ import path from 'node:path';
 import { test } from 'node:test';
 import { parse } from 'dotenv';
 import { readSettings, readStorageSettings } from '../../server/settings.js';
+import { PROJECT_ROOT } from '../support/process.js';
 
 const REQUIRED = {
   PUBLIC_URL: 'https://vestry.example.org',
@@ -27,6 +28,11 @@ test('the four required settings are enough, and the rest have safe defaults', (
       backupDir: path.resolve('data/backups'),
     },
   );
+});
+
+test('the web app is served from dist/ unless WEB_ROOT names another directory', () => {
+  assert.equal(readWith().webRoot, path.join(PROJECT_ROOT, 'dist'));
+  assert.equal(readWith({ WEB_ROOT: 'releases/2' }).webRoot, path.resolve('releases/2'));
 });
 
 test('one message names every missing setting, and a blank one counts as missing', () => {
