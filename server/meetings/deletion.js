@@ -50,6 +50,6 @@ export function setSeriesDeleted(context, series, isDeleted) {
   const occurrence = findCurrentOccurrence(context, series);
   emit(isDeleted ? 'meetingDeleted' : 'meetingRestored', { series, occurrence });
   // Assignees include former participants, whose action item lists also change.
-  const sql = 'SELECT DISTINCT assigneeId FROM actionItems WHERE seriesId = ?';
+  const sql = `SELECT DISTINCT assigneeId FROM actionItems WHERE seriesId = ? AND status = 'open'`;
   emit('meetingChanged', { seriesId: series.id, userIds: db.getColumn(sql, series.id) });
 }

@@ -123,7 +123,7 @@ function getKeptTime(edited, { startAt, durationMin }, firstAffected) {
 }
 
 function refreshSeriesStart(context, series) {
-  const sql = 'SELECT min(originalStart) FROM occurrences WHERE seriesId = ?';
+  const sql = 'SELECT originalStart FROM occurrences WHERE seriesId = ? ORDER BY startAt LIMIT 1';
   updateSeries(context, series, { startAt: context.db.getValue(sql, series.id) });
 }
 

@@ -4,7 +4,7 @@ import { TEXT_RULES } from '../../domain/text.js';
 import { PARTICIPANT_LIMIT_MESSAGE } from '../access/participants.js';
 import { ValidationError } from '../api/errors.js';
 import * as field from '../api/fields.js';
-import { isLastWeekdayOfMonth } from '../occurrences/pattern.js';
+import { isLastWeekdayOfMonth } from '../occurrences/months.js';
 import { isTimeZone, toDayjs, toLocalDate, toWallTime } from '../occurrences/timeZones.js';
 
 const MeetingFields = z.object({

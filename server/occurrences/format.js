@@ -1,5 +1,5 @@
 import memoize from 'lodash/memoize.js';
-import { getWeekIndex } from './pattern.js';
+import { getWeekIndex } from './months.js';
 import { toDayjs, toWallTime } from './timeZones.js';
 
 /** A fifth weekday is clamped to the last one in months that have only four. */

@@ -2,36 +2,20 @@
  * Pure slot arithmetic for a recurring series. Its pattern is an unbounded sequence of integer
  * slots, each computed directly from the anchor and never from the preceding slot.
  */
-import { DAY_MS } from '../time.js';
-import { getStartOfDay, toDateString, toDayjs, toInstant, toWallTime } from './timeZones.js';
+import { DAY_MS, WEEK_MS } from '../time.js';
+import { addMonthsByDate, addMonthsByWeekday, getMonthIndex, getWeekIndex } from './months.js';
+import { getStartOfDay, toDateString, toInstant, toWallTime } from './timeZones.js';
 
-const WEEK_MS = 7 * DAY_MS;
 const INTERVAL_MS = { daily: DAY_MS, weekly: WEEK_MS, biweekly: 2 * WEEK_MS };
 const INTERVAL_MONTHS = { monthly: 1, yearly: 12 };
-const HORIZON_YEARS = 2;
+const HORIZON_MONTHS = 24;
 
 export const isRecurring = (series) => series.recurrence !== 'none';
 
-/** Returns 0 if `wallTime` is the first such weekday of its month, 1 if the second, and so on. */
-export const getWeekIndex = (wallTime) => Math.floor((toDayjs(wallTime).date() - 1) / 7);
-
-export const isLastWeekdayOfMonth = (wallTime) =>
-  toDayjs(wallTime).month() !== toDayjs(wallTime + WEEK_MS).month();
-
 function addMonthsToAnchor({ anchorWallTime, monthlyBy }, monthCount) {
-  const anchor = toDayjs(anchorWallTime);
-  // dayjs clamps to the last day of a shorter month.
-  const sameDate = anchor.add(monthCount, 'month');
-  if (monthlyBy === 'date') return sameDate.valueOf();
-
-  const firstDay = sameDate.date(1);
-  const daysToWeekday = (anchor.day() - firstDay.day() + 7) % 7;
-  const lastWeekIndex = Math.floor((sameDate.daysInMonth() - 1 - daysToWeekday) / 7);
-  const weekIndex =
-    monthlyBy === 'lastWeekday'
-      ? lastWeekIndex
-      : Math.min(getWeekIndex(anchorWallTime), lastWeekIndex);
-  return firstDay.valueOf() + daysToWeekday * DAY_MS + weekIndex * WEEK_MS;
+  if (monthlyBy === 'date') return addMonthsByDate(anchorWallTime, monthCount);
+  const weekIndex = monthlyBy === 'lastWeekday' ? Infinity : getWeekIndex(anchorWallTime);
+  return addMonthsByWeekday(anchorWallTime, monthCount, weekIndex);
 }
 
 export function getSlotWallTime(series, slot) {
@@ -45,11 +29,6 @@ export const getSlotStart = (series, slot) =>
   toInstant(getSlotWallTime(series, slot), series.timeZone);
 
 export const getSlotDate = (series, slot) => toDateString(getSlotWallTime(series, slot));
-
-function getMonthIndex(wallTime) {
-  const date = new Date(wallTime);
-  return date.getUTCFullYear() * 12 + date.getUTCMonth();
-}
 
 /** Returns the lowest slot whose wall time is at or after `wallTime`. */
 function getSlotFromWallTime(series, wallTime) {
@@ -80,7 +59,7 @@ export function findSlotOnDate(series, instant) {
 function getLastDay({ recurrenceUntil, startAt, timeZone }, now) {
   if (recurrenceUntil) return Date.parse(recurrenceUntil);
   const firstDay = getStartOfDay(toWallTime(Math.max(now, startAt), timeZone));
-  return toDayjs(firstDay).add(HORIZON_YEARS, 'year').valueOf();
+  return addMonthsByDate(firstDay, HORIZON_MONTHS);
 }
 
 /** Returns the last slot on or before `recurrenceUntil` or, without one, the rolling horizon. */

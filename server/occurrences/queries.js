@@ -52,11 +52,12 @@ export function findVirtualAfter(context, series, cursor) {
   return undefined;
 }
 
-/** Returns the last virtual occurrence ordered before `cursor`, which is `{ startAt, id }`. */
-function findVirtualBefore(context, series, cursor) {
+/** Returns the last virtual occurrence that is before `cursor` and starts at or after `from`. */
+function findVirtualBefore(context, series, cursor, from) {
   if (!isRecurring(series)) return undefined;
-  const startSlot = Math.min(getSlotFrom(series, cursor.startAt), getLastSlot(series, context.now));
-  for (let slot = startSlot; slot >= series.firstSlot; slot -= 1) {
+  const maxSlot = Math.min(getSlotFrom(series, cursor.startAt), getLastSlot(series, context.now));
+  const minSlot = Math.max(getSlotFrom(series, from), series.firstSlot);
+  for (let slot = maxSlot; slot >= minSlot; slot -= 1) {
     if (isSlotStored(context, series, slot)) continue;
     const occurrence = createVirtualOccurrence(series, slot);
     if (compareOccurrences(occurrence, cursor) < 0) return occurrence;
@@ -75,7 +76,7 @@ export function findNextOccurrence(context, series, cursor) {
 export function findPreviousOccurrence(context, series, cursor) {
   const clauses = 'AND (startAt, id) < (?, ?) ORDER BY startAt DESC, id DESC LIMIT 1';
   const [stored] = selectStored(context, series, clauses, cursor.startAt, cursor.id);
-  return pickLatest(stored, findVirtualBefore(context, series, cursor));
+  return pickLatest(stored, findVirtualBefore(context, series, cursor, stored?.startAt ?? 0));
 }
 
 /** Returns the first occurrence that starts at or after `from` and is not cancelled. */
