@@ -1,13 +1,13 @@
 /** A new start for "All occurrences". Slots and ids are unchanged; only the anchor moves. */
 import { ValidationError } from '../api/errors.js';
 import { formatDateTime } from '../occurrences/format.js';
+import { isLastWeekdayOfMonth } from '../occurrences/months.js';
 import { hasStarted, saveOccurrence } from '../occurrences/occurrences.js';
 import {
   getLastSlot,
   getSlotDate,
   getSlotFrom,
   getSlotStart,
-  isLastWeekdayOfMonth,
 } from '../occurrences/pattern.js';
 import {
   compareOccurrences,
