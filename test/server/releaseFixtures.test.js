@@ -11,8 +11,12 @@ import { startTestServer } from '../support/testServer.js';
 
 const FIXTURE_DIRECTORY = path.join(PROJECT_ROOT, 'test/fixtures');
 
+/** Excludes virtual tables and their shadow tables, whose content is derived. */
 const listTables = (db) =>
-  db.prepare(`SELECT name FROM sqlite_schema WHERE type = 'table'`).pluck().all();
+  db
+    .prepare(`SELECT name FROM pragma_table_list WHERE type = 'table' AND name NOT LIKE 'sqlite%'`)
+    .pluck()
+    .all();
 const getSchema = (db) => db.prepare('SELECT sql FROM sqlite_schema ORDER BY name').pluck().all();
 
 function openMigratedCopy(t, fixtureFile) {
