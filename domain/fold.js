@@ -1,7 +1,7 @@
 /**
  * Text folding for search. The server stores and matches folded text, and the app highlights
  * matches with the same rules. Changing `foldText` requires a migration that recomputes every
- * `folded` column.
+ * `folded` column and rebuilds the search index.
  */
 const APOSTROPHES = /['‘’‛ʻʼ`´′]/g;
 const HYPHENS = /[-\u2010-\u2015\u2212]/g;

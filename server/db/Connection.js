@@ -23,6 +23,10 @@ export class Connection extends Database {
     return this.#getStatement(sql).all(...parameters);
   }
 
+  iterate(sql, ...parameters) {
+    return this.#getStatement(sql).iterate(...parameters);
+  }
+
   run(sql, ...parameters) {
     return this.#getStatement(sql).run(...parameters);
   }

@@ -115,7 +115,7 @@ CREATE TABLE agendaItems (
   sortKey REAL NOT NULL,
   carriedToItemId TEXT REFERENCES agendaItems ON DELETE SET NULL
 ) STRICT;
-CREATE INDEX agendaItemsBySeries ON agendaItems (seriesId, occurrenceId, folded);
+CREATE INDEX agendaItemsBySeries ON agendaItems (seriesId, occurrenceId);
 CREATE INDEX agendaItemsByCopy ON agendaItems (carriedToItemId) WHERE carriedToItemId IS NOT NULL;
 
 -- The done state and outcome of an agenda item on one occurrence. No row means neither.
@@ -152,8 +152,8 @@ CREATE TABLE actionItems (
   completedAt INTEGER,
   createdBy TEXT NOT NULL REFERENCES users
 ) STRICT;
-CREATE INDEX actionItemsByOccurrence ON actionItems (occurrenceId, folded);
-CREATE INDEX actionItemsBySeries ON actionItems (seriesId, status, folded);
+CREATE INDEX actionItemsByOccurrence ON actionItems (occurrenceId);
+CREATE INDEX actionItemsBySeries ON actionItems (seriesId, status);
 CREATE INDEX actionItemsByAssignee ON actionItems (assigneeId, status, completedAt, id);
 
 CREATE TABLE templates (

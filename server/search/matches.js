@@ -1,105 +1,81 @@
 /**
- * The search queries. Each takes a `scope` of `{ seriesIds, words }`, where `seriesIds` is a JSON
- * array, and returns matches `{ id, seriesId, title, minDistance }`. `minDistance` is a lower bound
- * on the time between now and the occurrence that the match opens. A match on one stored occurrence
- * also has its `occurrenceId`, `meetingTitle` and `startAt`.
+ * Queries on the search index (see migrations/003-search.sql). Each returns a lazy iterator over the
+ * matches in the user's series, by descending `startAt`. A match is
+ * `{ id, seriesId, occurrenceId, title, meetingTitle, startAt }`. If it belongs to a whole series,
+ * `occurrenceId` is null and `startAt` is an upper bound on the series' last start.
  */
 import { foldText } from '../../domain/fold.js';
-import { LIMITS } from '../../domain/limits.js';
 
-/** The first word is tested separately, because it rejects most rows without the subquery. */
-const buildMatchCondition = (table) => `instr(${table}.folded, :firstWord)
-  AND NOT EXISTS (SELECT 1 FROM json_each(:otherWords) AS word WHERE NOT instr(${table}.folded, word.value))`;
+export const GROUP_IDS = { meetings: 1, agendaItems: 2, actionItems: 3 };
 
-function selectMatches({ db, now }, { seriesIds, words }, sql, parameters) {
+/** Each trigram costs an index lookup, and a few already exclude almost every other entry. */
+const MAX_TRIGRAM_COUNT = 6;
+
+const MEETING_COLUMNS = `entry.seriesId, occurrenceId, entry.startAt,
+  coalesce((SELECT overrideTitle FROM occurrences WHERE id = occurrenceId), series.title)
+    AS meetingTitle`;
+
+// CROSS JOIN fixes the join order, so that rows stream in index order without a sort.
+const ACCESS_JOINS = `
+  CROSS JOIN participants AS reader ON reader.seriesId = entry.seriesId AND reader.userId = :userId
+  CROSS JOIN meetingSeries AS series ON series.id = entry.seriesId AND deletedAt IS NULL`;
+
+/** Testing `:firstWord` directly rejects most entries without running the subquery. */
+const HAS_EVERY_WORD = `instr(entry.folded, :firstWord)
+  AND NOT EXISTS (SELECT 1 FROM json_each(:otherWords) WHERE NOT instr(entry.folded, value))`;
+
+const SELECT_BY_TRIGRAMS = `
+  SELECT sourceId AS id, entry.title, ${MEETING_COLUMNS}
+  FROM searchIndex(:trigramQuery)
+  CROSS JOIN searchEntries AS entry ON entry.id = searchIndex.rowid & 0xffffffff ${ACCESS_JOINS}
+  WHERE searchIndex.rowid BETWEEN :groupId << 60 AND (:groupId + 1) << 60 AND ${HAS_EVERY_WORD}
+  ORDER BY searchIndex.rowid DESC`;
+
+const SELECT_BY_SCAN = `
+  SELECT sourceId AS id, entry.title, ${MEETING_COLUMNS}
+  FROM searchEntries AS entry ${ACCESS_JOINS}
+  WHERE groupId = :groupId AND ${HAS_EVERY_WORD}
+  ORDER BY entry.startAt DESC`;
+
+const SELECT_PARTICIPANTS = `
+  SELECT users.id || ':' || series.id AS id, displayName AS title, ${MEETING_COLUMNS}
+  FROM searchEntries AS entry ${ACCESS_JOINS}
+  CROSS JOIN participants ON participants.seriesId = series.id
+  CROSS JOIN users ON users.id = participants.userId
+  WHERE groupId = ${GROUP_IDS.meetings} AND occurrenceId IS NULL
+    AND participants.userId IN (SELECT value FROM json_each(:matchingUserIds))
+  ORDER BY entry.startAt DESC`;
+
+/** Returns trigrams that cover `word`: "harvest" gives "har", "ves" and "est". */
+const getTrigrams = (word) => [...(word.match(/.{3}/gu) ?? []), ...(word.match(/.{3}$/u) ?? [])];
+
+/** Returns an FTS5 query for the trigrams of `words`, or '' if no word has three characters. */
+const buildTrigramQuery = (words) =>
+  [...new Set(words.flatMap(getTrigrams))]
+    .slice(0, MAX_TRIGRAM_COUNT)
+    .map((trigram) => `"${trigram.replaceAll('"', '""')}"`)
+    .join(' AND ');
+
+export function iterateTextMatches({ db, user }, groupId, words) {
   const [firstWord, ...otherWords] = words;
-  return db.all(sql, {
-    now,
-    seriesIds,
+  const trigramQuery = buildTrigramQuery(words);
+  return db.iterate(trigramQuery ? SELECT_BY_TRIGRAMS : SELECT_BY_SCAN, {
+    userId: user.id,
+    groupId,
+    trigramQuery,
     firstWord,
     otherWords: JSON.stringify(otherWords),
-    ...parameters,
   });
 }
 
-/** An upper bound on a series' last start. Two days cover the end date in every time zone. */
-const LAST_START_BOUND = `max(
-  (SELECT coalesce(max(startAt), 0) FROM occurrences WHERE seriesId = series.id),
-  iif(recurrence = 'none', 0, coalesce(unixepoch(recurrenceUntil, '+2 days') * 1000, :now)))`;
-
-const buildSeriesQuery = (matchQuery) => `
-  SELECT source.*, max(:now - ${LAST_START_BOUND}, 0) AS minDistance
-  FROM (${matchQuery}) AS source CROSS JOIN meetingSeries AS series ON series.id = source.seriesId`;
-
-const buildOccurrenceQuery = (matchQuery) => `
-  SELECT nearest.*, coalesce(overrideTitle, series.title) AS meetingTitle
-  FROM (
-    SELECT source.*, seriesId, startAt, overrideTitle, abs(startAt - :now) AS minDistance
-    FROM (${matchQuery}) AS source CROSS JOIN occurrences ON occurrences.id = source.occurrenceId
-    ORDER BY minDistance LIMIT ${LIMITS.searchGroupSize}
-  ) AS nearest CROSS JOIN meetingSeries AS series ON series.id = nearest.seriesId`;
-
-const SCOPE = 'json_each(:seriesIds) AS scope';
-
-const SERIES_TITLES = buildSeriesQuery(`
-  SELECT series.id AS seriesId, title
-  FROM ${SCOPE} CROSS JOIN meetingSeries AS series ON series.id = scope.value
-  WHERE ${buildMatchCondition('series')}`);
-
-const OCCURRENCE_TITLES = buildOccurrenceQuery(`
-  SELECT occurrence.id, occurrence.id AS occurrenceId, overrideTitle AS title
-  FROM ${SCOPE} CROSS JOIN occurrences AS occurrence ON seriesId = scope.value
-  WHERE folded IS NOT NULL AND ${buildMatchCondition('occurrence')}`);
-
-const REPEATING_AGENDA_ITEMS = buildSeriesQuery(`
-  SELECT item.id, seriesId, title
-  FROM ${SCOPE} CROSS JOIN agendaItems AS item ON seriesId = scope.value
-  WHERE occurrenceId IS NULL AND ${buildMatchCondition('item')}`);
-
-const OCCURRENCE_AGENDA_ITEMS = buildOccurrenceQuery(`
-  SELECT item.id, occurrenceId, title
-  FROM ${SCOPE} CROSS JOIN agendaItems AS item ON seriesId = scope.value
-  WHERE ${buildMatchCondition('item')}`);
-
-const OUTCOMES = buildOccurrenceQuery(`
-  SELECT itemId || ':' || occurrenceId AS id, occurrenceId, outcome AS title
-  FROM ${SCOPE} CROSS JOIN occurrences ON seriesId = scope.value
-  CROSS JOIN agendaRecords AS record ON occurrenceId = occurrences.id
-  WHERE record.folded IS NOT NULL AND ${buildMatchCondition('record')}`);
-
-const ACTION_ITEMS = buildOccurrenceQuery(`
-  SELECT item.id, occurrenceId, title
-  FROM ${SCOPE} CROSS JOIN actionItems AS item ON seriesId = scope.value
-  WHERE ${buildMatchCondition('item')}`);
-
-const PARTICIPANTS = buildSeriesQuery(`
-  SELECT userId || ':' || seriesId AS id, seriesId, displayName AS title
-  FROM ${SCOPE} CROSS JOIN participants ON seriesId = scope.value
-  CROSS JOIN users ON users.id = userId
-  WHERE userId IN (SELECT value FROM json_each(:userIds))`);
-
-export const getReadableSeriesIds = ({ db, user }) =>
-  db.getValue(
-    `SELECT json_group_array(seriesId)
-     FROM participants CROSS JOIN meetingSeries AS series ON series.id = seriesId
-     WHERE userId = ? AND deletedAt IS NULL`,
-    user.id,
-  );
-
-const createMatchFinder = (queries) => (context, scope) =>
-  queries.flatMap((sql) => selectMatches(context, scope, sql));
-
-function findParticipantMatches(context, scope) {
-  const userIds = context.db
-    .all('SELECT id, displayName FROM users')
-    .filter(({ displayName }) => scope.words.every((word) => foldText(displayName).includes(word)))
+export function iterateParticipantMatches({ db, user }, words) {
+  const userIds = db
+    .all('SELECT id, displayName FROM users WHERE active')
+    .filter(({ displayName }) => words.every((word) => foldText(displayName).includes(word)))
     .map(({ id }) => id);
-  return selectMatches(context, scope, PARTICIPANTS, { userIds: JSON.stringify(userIds) });
+  if (userIds.length === 0) return [];
+  return db.iterate(SELECT_PARTICIPANTS, {
+    userId: user.id,
+    matchingUserIds: JSON.stringify(userIds),
+  });
 }
-
-export const MATCH_FINDERS = {
-  meetings: createMatchFinder([SERIES_TITLES, OCCURRENCE_TITLES]),
-  agendaItems: createMatchFinder([OCCURRENCE_AGENDA_ITEMS, REPEATING_AGENDA_ITEMS, OUTCOMES]),
-  actionItems: createMatchFinder([ACTION_ITEMS]),
-  people: findParticipantMatches,
-};

@@ -5,7 +5,7 @@ import { LIMITS } from '../../domain/limits.js';
 import { findCurrentOccurrence } from '../occurrences/queries.js';
 import { findSeries } from '../occurrences/series.js';
 import { toIso } from '../time.js';
-import { getReadableSeriesIds, MATCH_FINDERS } from './matches.js';
+import { GROUP_IDS, iterateParticipantMatches, iterateTextMatches } from './matches.js';
 
 const toHit = ({ id, occurrenceId, title, meetingTitle, startAt }) => ({
   id,
@@ -15,30 +15,34 @@ const toHit = ({ id, occurrenceId, title, meetingTitle, startAt }) => ({
   startAt: toIso(startAt),
 });
 
-/** Returns a function that adds the occurrence that a match opens, and its exact `distance`. */
+/** Returns a function that points a match on a whole series at that series' current occurrence. */
 function createMatchResolver(context) {
   const getCurrentOccurrence = memoize((seriesId) =>
     findCurrentOccurrence(context, findSeries(context, seriesId)),
   );
   return (match) => {
-    if (match.occurrenceId) return { ...match, distance: match.minDistance };
-    const { id, title, startAt } = getCurrentOccurrence(match.seriesId);
-    const distance = Math.abs(startAt - context.now);
-    return { id, ...match, occurrenceId: id, meetingTitle: title, startAt, distance };
+    if (match.occurrenceId) return match;
+    const { id: occurrenceId, title: meetingTitle, startAt } = getCurrentOccurrence(match.seriesId);
+    // A series title takes its occurrence's id, so a match on that occurrence's own title replaces it.
+    const id = match.id === match.seriesId ? occurrenceId : match.id;
+    return { id, occurrenceId, title: match.title, meetingTitle, startAt };
   };
 }
 
-/** Resolving a match is costly, so this stops once no remaining match can enter the result. */
-function selectNearest(matches, resolveMatch) {
+/** Consumes `matches`, which are ordered newest first, until no later one can be nearer to `now`. */
+function selectNearestHits(matches, resolveMatch, now) {
+  const getDistance = ({ startAt }) => Math.abs(startAt - now);
   let nearest = [];
-  for (const match of matches.sort((a, b) => a.minDistance - b.minDistance)) {
-    const last = nearest[LIMITS.searchGroupSize - 1];
-    if (last && last.distance <= match.minDistance) break;
+  for (const match of matches) {
+    const isFull = nearest.length === LIMITS.searchGroupSize;
+    if (isFull && now - match.startAt >= getDistance(nearest.at(-1))) break;
+
     const resolved = resolveMatch(match);
-    nearest = [...nearest.filter(({ id }) => id !== resolved.id), resolved];
-    nearest.sort((a, b) => a.distance - b.distance);
+    nearest = [...nearest.filter(({ id }) => id !== resolved.id), resolved]
+      .sort((a, b) => getDistance(a) - getDistance(b))
+      .slice(0, LIMITS.searchGroupSize);
   }
-  return nearest.slice(0, LIMITS.searchGroupSize);
+  return nearest.map(toHit);
 }
 
 /** Returns the groups of API Hits for `query`, within the series that the user can read. */
@@ -46,12 +50,13 @@ export function searchMeetings(context, query) {
   // The longest word is usually the most selective.
   const words = splitQuery(query).sort((a, b) => b.length - a.length);
   if ([...query].length < LIMITS.searchMinLength || words.length === 0) {
-    return mapValues(MATCH_FINDERS, () => []);
+    return { meetings: [], agendaItems: [], actionItems: [], people: [] };
   }
 
-  const scope = { seriesIds: getReadableSeriesIds(context), words };
   const resolveMatch = createMatchResolver(context);
-  return mapValues(MATCH_FINDERS, (findMatches) =>
-    selectNearest(findMatches(context, scope), resolveMatch).map(toHit),
-  );
+  const selectHits = (matches) => selectNearestHits(matches, resolveMatch, context.now);
+  return {
+    ...mapValues(GROUP_IDS, (groupId) => selectHits(iterateTextMatches(context, groupId, words))),
+    people: selectHits(iterateParticipantMatches(context, words)),
+  };
 }

@@ -1,6 +1,8 @@
-/** Returns the rows of every table, by table name. */
+/** Returns the rows of every ordinary table, by table name. */
 export function dumpDatabase(db) {
-  const tableNames = db.getColumn(`SELECT name FROM sqlite_schema WHERE type = 'table'`);
+  const tableNames = db.getColumn(
+    `SELECT name FROM pragma_table_list WHERE type = 'table' AND name NOT LIKE 'sqlite%'`,
+  );
   return Object.fromEntries(tableNames.map((name) => [name, db.all(`SELECT * FROM ${name}`)]));
 }
 
