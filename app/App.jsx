@@ -18,27 +18,49 @@ import { SignIn } from './screens/SignIn';
 import { WorkspaceProvider } from './WorkspaceProvider';
 
 const FONTS = { SpaceGrotesk_400Regular, SpaceGrotesk_500Medium, SpaceGrotesk_700Bold };
+const TODAY_STATE = { routes: [{ name: 'Tabs', state: { routes: [{ name: 'Today' }] } }] };
 
 SplashScreen.preventAutoHideAsync();
+
+/** Returns the navigation state to start from. If it is undefined, the URL decides. */
+function getInitialState(savedStates, userId) {
+  // The URL still shows the screen that the previous user had open.
+  const followsOtherUser = savedStates.size > 0 && !savedStates.has(userId);
+  return followsOtherUser ? TODAY_STATE : savedStates.get(userId);
+}
 
 function SessionRouter() {
   const { user, workspace, endReason } = useStore(useStores().session);
   // Navigation state by user id, so that an expired session returns to the same screen.
   const [savedStates] = useState(() => new Map());
+  const userId = user?.id;
+
+  useEffect(() => {
+    if (userId && !savedStates.has(userId)) savedStates.set(userId, undefined);
+    if (!userId && endReason === 'signOut') savedStates.clear();
+  }, [savedStates, userId, endReason]);
+
   if (!workspace) return <SignIn endReason={endReason} />;
 
   return (
     <WorkspaceProvider key={workspace.id} workspace={workspace}>
       {user.displayName ? (
         <Navigation
-          initialState={endReason === 'signOut' ? undefined : savedStates.get(user.id)}
-          onStateChange={(state) => savedStates.set(user.id, state)}
+          initialState={getInitialState(savedStates, userId)}
+          onStateChange={(state) => savedStates.set(userId, state)}
         />
       ) : (
         <NamePrompt />
       )}
     </WorkspaceProvider>
   );
+}
+
+/** A cached response that crashes a screen would do so on every restart. Offline it is all there is. */
+function dropLoadedResponses({ session, connection }) {
+  const cache = session.getState().workspace?.cache;
+  if (!cache || connection.getState().isOffline) return;
+  for (const key of cache.keys()) cache.delete(key);
 }
 
 export function App({ stores }) {
@@ -54,7 +76,9 @@ export function App({ stores }) {
     <StoresContext value={stores}>
       <SafeAreaProvider>
         <StatusBar style="auto" />
-        <CrashBoundary>{isReady && <SessionRouter />}</CrashBoundary>
+        <CrashBoundary onCrash={() => dropLoadedResponses(stores)}>
+          {isReady && <SessionRouter />}
+        </CrashBoundary>
       </SafeAreaProvider>
     </StoresContext>
   );

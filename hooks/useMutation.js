@@ -1,3 +1,4 @@
+import isEqual from 'lodash/isEqual';
 import { useRef, useState } from 'react';
 import useLatestCallback from 'use-latest-callback';
 import { ApiError } from '../utils/apiError';
@@ -14,7 +15,7 @@ export function useMutation(action, handleError) {
   const feedback = useFeedback();
   const [pendingArgs, setPendingArgs] = useState(null);
   // State updates too late to block the second press of a double tap.
-  const isRunningRef = useRef(false);
+  const latestRunRef = useRef(null);
   // Retry must use the latest `action`, since the user may have edited the form after the failure.
   const runAction = useLatestCallback(action);
 
@@ -27,18 +28,27 @@ export function useMutation(action, handleError) {
     }
   }
 
-  async function run(...args) {
-    if (isRunningRef.current) return;
-    isRunningRef.current = true;
-    setPendingArgs(args);
-    feedback.dismissError();
-    // Queued changes go first, since `action` may refer to an item that one of them creates.
-    await queue
+  // Queued changes go first, since `action` may refer to an item that one of them creates.
+  const performAction = (args) =>
+    queue
       .flush()
       .then(() => runAction(api, ...args))
-      .then(sync.revalidateAll)
+      .then(sync.revalidateAll);
+
+  /** A repeat of the run in progress is ignored. A run with other `args` waits for it. */
+  async function run(...args) {
+    const previousRun = latestRunRef.current;
+    if (isEqual(previousRun?.args, args)) return;
+    const promise = Promise.resolve(previousRun?.promise)
+      .then(() => performAction(args))
       .catch((error) => reportError(error, () => run(...args)));
-    isRunningRef.current = false;
+    latestRunRef.current = { args, promise };
+    setPendingArgs(args);
+    feedback.dismissError();
+
+    await promise;
+    if (latestRunRef.current.promise !== promise) return;
+    latestRunRef.current = null;
     setPendingArgs(null);
   }
 

@@ -13,7 +13,8 @@ export function useQuery(key, swrOptions) {
   const { data, error, mutate } = useSWR(key, swrOptions);
   const changes = useStore(queue, useShallow(selectNonNoteChanges));
   return {
-    data: applyChanges(key, data, changes, { cache, userId }),
+    // With `keepPreviousData`, swr returns the previous key's data even for a null `key`.
+    data: key ? applyChanges(key, data, changes, { cache, userId }) : undefined,
     error,
     refetch: () => mutate(),
   };

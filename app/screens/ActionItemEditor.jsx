@@ -64,7 +64,11 @@ export function ActionItemEditor({ detail, item }) {
   const canNotify = ![userId, item?.assignee.id].includes(form.values.assigneeId);
 
   return (
-    <FormSheet title={item ? 'Edit action item' : 'New action item'} form={form}>
+    <FormSheet
+      title={item ? 'Edit action item' : 'New action item'}
+      form={form}
+      footer={canNotify && <NotifyCheckbox {...getFieldProps('notify')} />}
+    >
       <TextField label="Title" autoFocus={!item} onSubmit={submit} {...getFieldProps('title')} />
       <ChipsField
         label="Assignee"
@@ -83,7 +87,6 @@ export function ActionItemEditor({ detail, item }) {
         options={getDueDateOptions(today, detail.nextStartAt)}
         {...getFieldProps('dueDate')}
       />
-      {canNotify && <NotifyCheckbox {...getFieldProps('notify')} />}
       {item && <DeleteButton item={item} />}
     </FormSheet>
   );

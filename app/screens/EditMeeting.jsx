@@ -62,9 +62,8 @@ export function EditMeeting({ detail }) {
   });
   const changes = getChangedFields(initialValues, form.values);
 
-  return (
-    <FormSheet title="Edit meeting" form={form}>
-      <MeetingFields form={form} />
+  const footer = (
+    <>
       {isSeries(detail) && hasSeriesChange(changes) && (
         <Notice
           icon="repeat"
@@ -77,6 +76,12 @@ export function EditMeeting({ detail }) {
           {...form.getFieldProps('notify')}
         />
       )}
+    </>
+  );
+
+  return (
+    <FormSheet title="Edit meeting" form={form} footer={footer}>
+      <MeetingFields form={form} />
     </FormSheet>
   );
 }

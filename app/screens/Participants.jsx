@@ -37,9 +37,9 @@ function ParticipantPicker({ meeting }) {
   const [notify, setNotify] = useState(true);
   return (
     <>
+      <Invitations meeting={meeting} notify={notify} />
       <NotifyCheckbox subtitle="Tell each person you add" value={notify} onChange={setNotify} />
       <Directory meeting={meeting} notify={notify} />
-      <Invitations meeting={meeting} notify={notify} />
     </>
   );
 }
