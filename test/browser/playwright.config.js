@@ -1,22 +1,13 @@
 /**
  * `npm run test:browser`. Settings, from the environment:
  *
- *   CHROMIUM_PATH   the browser to run; by default `chromium` on PATH
+ *   CHROMIUM_PATH   the browser to run; by default `chromium-headless-shell` or `chromium` on PATH
  *   WEB_ROOT        an existing build to test; by default the app is built into .cache/browser/web
  */
-import { existsSync } from 'node:fs';
-import path from 'node:path';
 import { defineConfig } from '@playwright/test';
+import { findChromium } from '../support/chromium.js';
 import { TIME_ZONE } from './support/clock.js';
 import { DESKTOP, PHONE } from './support/devices.js';
-
-function findChromium() {
-  const executablePath = process.env.PATH.split(path.delimiter)
-    .map((directory) => path.join(directory, 'chromium'))
-    .find(existsSync);
-  if (!executablePath) throw new Error('chromium is not on PATH: install it, or set CHROMIUM_PATH');
-  return executablePath;
-}
 
 export default defineConfig({
   globalSetup: './support/build.js',
@@ -28,7 +19,7 @@ export default defineConfig({
   expect: { timeout: 10_000 },
   reporter: 'list',
   use: {
-    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? findChromium() },
+    launchOptions: { executablePath: findChromium() },
     locale: 'en-US',
     timezoneId: TIME_ZONE,
     // Precaching costs every test time, so only the specs about the service worker allow it.

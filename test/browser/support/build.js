@@ -1,6 +1,4 @@
 import { execFileSync } from 'node:child_process';
-import { mkdirSync } from 'node:fs';
-import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { PROJECT_ROOT } from '../../support/process.js';
 import { CRASH_REPORT_DSN } from './crashListener.js';
@@ -10,13 +8,9 @@ export const WEB_ROOT = path.resolve(PROJECT_ROOT, process.env.WEB_ROOT ?? '.cac
 /** Builds the app once for the whole suite, with crash reports on. dist/ is left alone. */
 export default function buildWebApp() {
   if (process.env.WEB_ROOT) return;
-
-  // Metro caches modules in TMPDIR with the DSN inlined. A release build must not reuse them.
-  const cacheDirectory = path.join(tmpdir(), 'vestry-browser-tests');
-  mkdirSync(cacheDirectory, { recursive: true });
   execFileSync(process.execPath, ['scripts/build.js', WEB_ROOT], {
     cwd: PROJECT_ROOT,
-    env: { ...process.env, EXPO_PUBLIC_SENTRY_DSN: CRASH_REPORT_DSN, TMPDIR: cacheDirectory },
+    env: { ...process.env, EXPO_PUBLIC_SENTRY_DSN: CRASH_REPORT_DSN },
     stdio: 'inherit',
   });
 }

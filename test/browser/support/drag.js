@@ -1,3 +1,5 @@
+import { waitForFrame } from './screens.js';
+
 const STEP_COUNT = 8;
 
 export const getDragHandle = (page, title) =>
@@ -26,8 +28,6 @@ async function createFinger(page) {
   };
 }
 
-const waitForFrame = (page) => page.evaluate(() => new Promise(requestAnimationFrame));
-
 /**
  * Presses `locator` with a finger on a touch screen, and with the mouse otherwise. `moveToY(y)`
  * then moves vertically, one step a frame.
@@ -52,9 +52,19 @@ export async function startDrag(locator) {
   return { moveToY, release: pointer.release };
 }
 
-/** Drags the agenda item `title` by its handle to the position of the item `targetTitle`. */
+/** Drags the agenda item `title` over the item `targetTitle`, and returns the unreleased drag. */
+export async function dragOverItem(page, title, targetTitle) {
+  const handle = getDragHandle(page, title);
+  const drag = await startDrag(handle);
+  const targetY = (await getCentre(getDragHandle(page, targetTitle))).y;
+  await drag.moveToY(targetY);
+  // The row trails the pointer by the distance that it took to recognise the gesture.
+  const remainingDistance = targetY - (await getCentre(handle)).y;
+  await drag.moveToY(targetY + remainingDistance);
+  return drag;
+}
+
 export async function dragAgendaItem(page, title, targetTitle) {
-  const drag = await startDrag(getDragHandle(page, title));
-  await drag.moveToY((await getCentre(getDragHandle(page, targetTitle))).y);
+  const drag = await dragOverItem(page, title, targetTitle);
   await drag.release();
 }

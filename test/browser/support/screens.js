@@ -77,3 +77,9 @@ export async function expectCheckboxTitles(scope, expectedTitles) {
 
 export const expectAgenda = (page, expectedTitles) =>
   expectCheckboxTitles(getSection(page, 'Agenda'), expectedTitles);
+
+/** Resolves after the next paint, by when the page has handled the input that it has received. */
+export const waitForFrame = (page) => page.evaluate(() => new Promise(requestAnimationFrame));
+
+/** Resolves to everything in localStorage, as one string. */
+export const readStorage = (page) => page.evaluate(() => JSON.stringify(localStorage));

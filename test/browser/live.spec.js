@@ -1,0 +1,91 @@
+import { getStatusPattern } from './support/consoleMonitor.js';
+import { dragOverItem } from './support/drag.js';
+import { expect, test } from './support/fixtures.js';
+import {
+  chooseFromMeetingMenu,
+  chooseFromRowMenu,
+  expectAgenda,
+  getCheckbox,
+  getField,
+  getHeading,
+  getNoteField,
+  getText,
+  openApp,
+  pressButton,
+  readStorage,
+} from './support/screens.js';
+
+test('a tick, new item, reorder and move appear in another participant’s browser', async ({
+  page,
+  createDevice,
+  ruth,
+  sam,
+}) => {
+  const meeting = await ruth.createMeeting({ agenda: ['Rota'], participants: [sam] });
+  const samPage = await createDevice();
+  await openApp(samPage, sam, meeting.path);
+  await openApp(page, ruth, meeting.path);
+  await expectAgenda(samPage, ['Rota']);
+
+  await getCheckbox(page, 'Rota').click();
+  await expect(getCheckbox(samPage, 'Rota')).toBeChecked();
+
+  await getField(page, 'Add agenda item').pressSequentially('Roof\n');
+  await expectAgenda(samPage, ['Rota', 'Roof']);
+
+  await chooseFromRowMenu(page, 'Roof', 'Move up');
+  await expectAgenda(samPage, ['Roof', 'Rota']);
+
+  await chooseFromMeetingMenu(page, 'Edit');
+  await getField(page, 'Start time').fill('14:00');
+  await pressButton(page, 'Save');
+  await expect(getText(samPage, /2:00–3:00 PM/)).toBeVisible();
+});
+
+test('a live update does not disturb typing', async ({ page, ruth, sam }) => {
+  const meeting = await ruth.createMeeting({ agenda: ['Rota', 'Roof'], participants: [sam] });
+  await openApp(page, ruth, meeting.path);
+  const fields = [getNoteField(page), getField(page, 'Add agenda item')];
+
+  for (const [index, field] of fields.entries()) {
+    await field.fill('Joan');
+    await page.keyboard.press('Home');
+    await page.keyboard.type('Ri');
+    await sam.tickAgendaItem(meeting, meeting.agenda[index]);
+    await expect(getText(page, `${index + 1} of 2 covered`)).toBeVisible();
+    await page.keyboard.type('ng ');
+
+    await expect(field).toHaveValue('Ring Joan');
+  }
+});
+
+test('a live update does not disturb a drag', async ({ page, ruth, sam }) => {
+  const meeting = await ruth.createMeeting({ agenda: ['A', 'B', 'C'], participants: [sam] });
+  await openApp(page, ruth, meeting.path);
+  const drag = await dragOverItem(page, 'C', 'A');
+
+  await sam.tickAgendaItem(meeting, meeting.agenda[1]);
+  await ruth.addAgendaItems(meeting, ['D']);
+  await expect(getText(page, '1 of 4 covered')).toBeVisible();
+  await drag.release();
+
+  await expectAgenda(page, ['C', 'A', 'B', 'D']);
+  await expect.poll(() => ruth.getAgendaTitles(meeting)).toEqual(['C', 'A', 'B', 'D']);
+});
+
+test('a removed participant’s open meeting changes to "No access"', async ({
+  page,
+  consoleMonitor,
+  ruth,
+  sam,
+}) => {
+  consoleMonitor.allowErrors(getStatusPattern(403));
+  const meeting = await ruth.createMeeting({ agenda: ['Rota'], participants: [sam] });
+  await openApp(page, sam, meeting.path);
+  await expectAgenda(page, ['Rota']);
+
+  await ruth.request('DELETE', `/meetings/${meeting.id}/participants/${sam.user.id}`);
+
+  await expect(getHeading(page, 'No access')).toBeVisible();
+  await expect.poll(() => readStorage(page)).not.toContain('Rota');
+});
