@@ -11,6 +11,8 @@ export const GROUP_IDS = { meetings: 1, agendaItems: 2, actionItems: 3 };
 /** Each trigram costs an index lookup, and a few already exclude almost every other entry. */
 const MAX_TRIGRAM_COUNT = 6;
 
+const MAX_BOUNDED_SERIES_COUNT = 40;
+
 const MEETING_COLUMNS = `entry.seriesId, occurrenceId, entry.startAt,
   coalesce((SELECT overrideTitle FROM occurrences WHERE id = occurrenceId), series.title)
     AS meetingTitle`;
@@ -28,13 +30,14 @@ const SELECT_BY_TRIGRAMS = `
   SELECT sourceId AS id, entry.title, ${MEETING_COLUMNS}
   FROM searchIndex(:trigramQuery)
   CROSS JOIN searchEntries AS entry ON entry.id = searchIndex.rowid & 0xffffffff ${ACCESS_JOINS}
-  WHERE searchIndex.rowid BETWEEN :groupId << 60 AND (:groupId + 1) << 60 AND ${HAS_EVERY_WORD}
+  WHERE searchIndex.rowid >= (:groupId << 60) | ((:minStartAt / 60000) << 32)
+    AND searchIndex.rowid < (:groupId + 1) << 60 AND ${HAS_EVERY_WORD}
   ORDER BY searchIndex.rowid DESC`;
 
 const SELECT_BY_SCAN = `
   SELECT sourceId AS id, entry.title, ${MEETING_COLUMNS}
   FROM searchEntries AS entry ${ACCESS_JOINS}
-  WHERE groupId = :groupId AND ${HAS_EVERY_WORD}
+  WHERE groupId = :groupId AND entry.startAt >= :minStartAt AND ${HAS_EVERY_WORD}
   ORDER BY entry.startAt DESC`;
 
 const SELECT_PARTICIPANTS = `
@@ -42,7 +45,7 @@ const SELECT_PARTICIPANTS = `
   FROM searchEntries AS entry ${ACCESS_JOINS}
   CROSS JOIN participants ON participants.seriesId = series.id
   CROSS JOIN users ON users.id = participants.userId
-  WHERE groupId = ${GROUP_IDS.meetings} AND occurrenceId IS NULL
+  WHERE groupId = ${GROUP_IDS.meetings} AND entry.startAt >= :minStartAt AND occurrenceId IS NULL
     AND participants.userId IN (SELECT value FROM json_each(:matchingUserIds))
   ORDER BY entry.startAt DESC`;
 
@@ -56,19 +59,33 @@ const buildTrigramQuery = (words) =>
     .map((trigram) => `"${trigram.replaceAll('"', '""')}"`)
     .join(' AND ');
 
-export function iterateTextMatches({ db, user }, groupId, words) {
+/**
+ * Returns a lower bound on the `startAt` of the user's matches. A user with few series rarely fills
+ * a group, and would otherwise read every match in the history. For other users it returns 0.
+ */
+export const getMinStartAt = ({ db, user, now }) =>
+  db.getValue(
+    `SELECT iif(count(*) > ${MAX_BOUNDED_SERIES_COUNT}, 0, min(firstStartAt)) FROM (
+       SELECT (SELECT coalesce(min(startAt), 0) FROM occurrences WHERE seriesId = reader.seriesId)
+         AS firstStartAt
+       FROM participants AS reader WHERE userId = ? LIMIT ${MAX_BOUNDED_SERIES_COUNT + 1})`,
+    user.id,
+  ) ?? now;
+
+export function iterateTextMatches({ db, user }, groupId, { words, minStartAt }) {
   const [firstWord, ...otherWords] = words;
   const trigramQuery = buildTrigramQuery(words);
   return db.iterate(trigramQuery ? SELECT_BY_TRIGRAMS : SELECT_BY_SCAN, {
     userId: user.id,
     groupId,
+    minStartAt,
     trigramQuery,
     firstWord,
     otherWords: JSON.stringify(otherWords),
   });
 }
 
-export function iterateParticipantMatches({ db, user }, words) {
+export function iterateParticipantMatches({ db, user }, { words, minStartAt }) {
   const userIds = db
     .all('SELECT id, displayName FROM users WHERE active')
     .filter(({ displayName }) => words.every((word) => foldText(displayName).includes(word)))
@@ -76,6 +93,7 @@ export function iterateParticipantMatches({ db, user }, words) {
   if (userIds.length === 0) return [];
   return db.iterate(SELECT_PARTICIPANTS, {
     userId: user.id,
+    minStartAt,
     matchingUserIds: JSON.stringify(userIds),
   });
 }

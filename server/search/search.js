@@ -5,7 +5,12 @@ import { LIMITS } from '../../domain/limits.js';
 import { findCurrentOccurrence } from '../occurrences/queries.js';
 import { findSeries } from '../occurrences/series.js';
 import { toIso } from '../time.js';
-import { GROUP_IDS, iterateParticipantMatches, iterateTextMatches } from './matches.js';
+import {
+  getMinStartAt,
+  GROUP_IDS,
+  iterateParticipantMatches,
+  iterateTextMatches,
+} from './matches.js';
 
 const toHit = ({ id, occurrenceId, title, meetingTitle, startAt }) => ({
   id,
@@ -53,10 +58,11 @@ export function searchMeetings(context, query) {
     return { meetings: [], agendaItems: [], actionItems: [], people: [] };
   }
 
+  const filter = { words, minStartAt: getMinStartAt(context) };
   const resolveMatch = createMatchResolver(context);
   const selectHits = (matches) => selectNearestHits(matches, resolveMatch, context.now);
   return {
-    ...mapValues(GROUP_IDS, (groupId) => selectHits(iterateTextMatches(context, groupId, words))),
-    people: selectHits(iterateParticipantMatches(context, words)),
+    ...mapValues(GROUP_IDS, (groupId) => selectHits(iterateTextMatches(context, groupId, filter))),
+    people: selectHits(iterateParticipantMatches(context, filter)),
   };
 }

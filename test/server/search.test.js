@@ -149,6 +149,15 @@ describe('scope', () => {
     assert.deepEqual([meetings.length, agendaItems.length, actionItems.length], [1, 1, 1]);
   });
 
+  test('the oldest meeting of a user with many series is found', async (t) => {
+    const { organiser } = await startServerWithMeeting(t);
+    for (let index = 0; index < 45; index++) await createMeeting(organiser);
+    // This id sorts last, so the series is outside the sample that getMinStartAt reads.
+    const id = 'ffffffff-ffff-4fff-bfff-ffffffffffff';
+    await createMeetingWithItems(organiser, 'Jubilee', { id, startAt: '2000-06-01T15:00:00Z' });
+    assert.deepEqual(getTitles((await runSearch(organiser, 'jubilee')).meetings), ['Jubilee']);
+  });
+
   test('renamed records are found only by their new text', async (t) => {
     const { organiser } = await startServerWithMeeting(t);
     const { id, occurrenceId } = await createMeetingWithItems(organiser, 'Advent');
