@@ -10,7 +10,8 @@ import { DAY_MS, MINUTE_MS, toIso } from '../time.js';
 dayjs.extend(utc);
 dayjs.extend(timezone);
 
-const MINUTES_PER_DAY = DAY_MS / MINUTE_MS;
+/** No zone changes its offset twice within this interval. */
+const SAMPLE_INTERVAL_MINUTES = (6 * DAY_MS) / MINUTE_MS;
 
 /** Maps a time zone to a Map from minutes since the epoch to the UTC offset in milliseconds. */
 const offsetCache = new Map();
@@ -26,12 +27,13 @@ function getCachedOffset(minute, timeZone) {
   return offsets.get(minute);
 }
 
-/** Uses one cache entry per UTC day, except on a day on which the offset changes. */
+/** Uses one cache entry per sample interval, except in an interval in which the offset changes. */
 function getOffset(instant, timeZone) {
-  const firstMinute = Math.floor(instant / DAY_MS) * MINUTES_PER_DAY;
-  const offset = getCachedOffset(firstMinute, timeZone);
-  const hasTransition = offset !== getCachedOffset(firstMinute + MINUTES_PER_DAY, timeZone);
-  return hasTransition ? getCachedOffset(Math.floor(instant / MINUTE_MS), timeZone) : offset;
+  const minute = Math.floor(instant / MINUTE_MS);
+  const intervalStart = Math.floor(minute / SAMPLE_INTERVAL_MINUTES) * SAMPLE_INTERVAL_MINUTES;
+  const startOffset = getCachedOffset(intervalStart, timeZone);
+  const endOffset = getCachedOffset(intervalStart + SAMPLE_INTERVAL_MINUTES, timeZone);
+  return startOffset === endOffset ? startOffset : getCachedOffset(minute, timeZone);
 }
 
 export const toWallTime = (instant, timeZone) => instant + getOffset(instant, timeZone);
