@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
-import { getTargetKey } from './changeTypes';
+import { CHANGE_TYPES, getTargetKey } from './changeTypes';
 
-const hasSameTarget = (a, b) => getTargetKey(a) === getTargetKey(b);
+const hasSameTarget = (a, b) => a.type === b.type && getTargetKey(a) === getTargetKey(b);
 
 /**
  * The write queue's persisted state, shared between tabs. `pending` has the latest change for each
@@ -11,11 +11,14 @@ export function createChangeStore(storage) {
   const changes = new Map(storage.initialEntries.map(([id, json]) => [id, JSON.parse(json)]));
 
   function partitionChanges() {
-    const sorted = [...changes.values()].sort((a, b) => a.createdAt - b.createdAt);
-    const unsent = sorted.filter(({ error }) => !error);
-    const latestByTarget = new Map(unsent.map((change) => [getTargetKey(change), change]));
+    // An unknown type was stored by a tab that runs a later release, and is left for that release.
+    const sorted = [...changes.values()]
+      .filter(({ type }) => type in CHANGE_TYPES)
+      .sort((a, b) => a.createdAt - b.createdAt);
+    const latestByTarget = new Map(sorted.map((change) => [getTargetKey(change), change]));
+    const isLatest = (change) => latestByTarget.get(getTargetKey(change)) === change;
     return {
-      pending: unsent.filter((change) => latestByTarget.get(getTargetKey(change)) === change),
+      pending: sorted.filter((change) => !change.error && isLatest(change)),
       rejected: sorted.filter(({ error }) => error),
     };
   }

@@ -1,6 +1,7 @@
 import isEqual from 'lodash/isEqual';
 import noop from 'lodash/noop';
 import { createStore } from 'zustand/vanilla';
+import { reportCrash } from '../utils/crashReports';
 import { openWorkspace } from './workspace';
 
 const STORAGE_KEY = 'session';
@@ -42,7 +43,7 @@ export function createSessionStore({ device, createApi, connection, feedback }) 
     stopWatchingIdle();
     feedback.clear();
     store.setState({ user: null, workspace: null, endReason });
-    return workspace?.cache.close();
+    return workspace?.close();
   }
 
   /** Pending changes and drafts stay on the device until the same user signs in again. */
@@ -71,6 +72,7 @@ export function createSessionStore({ device, createApi, connection, feedback }) 
   device.secureStorage
     .getItem(STORAGE_KEY)
     .then(restoreSession)
+    .catch(reportCrash)
     .finally(() => store.setState({ isRestored: true }));
 
   return {

@@ -7,6 +7,7 @@ import { getPrefetchKeys } from './prefetch';
 
 const REVALIDATE_THROTTLE_MS = 150;
 const PREFETCH_DEBOUNCE_MS = 700;
+const RECONNECT_THROTTLE_MS = 3000;
 
 /** The lists that a change to any meeting can affect. */
 const MEETING_LIST_KEY_NAMES = [
@@ -44,8 +45,11 @@ export function createSync({ userId, api, cache, queue, connection }) {
   /** Stops at a transient error. The revalidation after a reconnect restarts it. */
   async function prefetchKeys() {
     for (let key = findKeyToPrefetch(); key; key = findKeyToPrefetch()) {
-      await mutate(key, fetchKey(key), { throwOnError: false });
-      if (!freshKeys.has(key)) return;
+      try {
+        await mutate(key, fetchKey(key));
+      } catch (error) {
+        if (!error.isInaccessible) return;
+      }
     }
   }
   const schedulePrefetch = debounce(prefetchKeys, PREFETCH_DEBOUNCE_MS);
@@ -57,7 +61,8 @@ export function createSync({ userId, api, cache, queue, connection }) {
   }, REVALIDATE_THROTTLE_MS);
 
   function invalidateKeys(isAffected) {
-    const affectedKeys = [...cache.keys()].filter(isAffected);
+    // A key whose first prefetch is in flight is in freshKeys, but not yet in the cache.
+    const affectedKeys = [...new Set([...cache.keys(), ...freshKeys])].filter(isAffected);
     affectedKeys.forEach((key) => freshKeys.delete(key));
     schedulePrefetch();
     return affectedKeys;
@@ -76,7 +81,7 @@ export function createSync({ userId, api, cache, queue, connection }) {
       if (topic !== 'meeting') return true;
       const keyName = getKeyName(key);
       if (keyName !== 'occurrence') return MEETING_LIST_KEY_NAMES.includes(keyName);
-      const detail = cache.get(key).data;
+      const detail = cache.get(key)?.data;
       return !detail || detail.seriesId === seriesId;
     });
   }
@@ -101,7 +106,9 @@ export function createSync({ userId, api, cache, queue, connection }) {
   function start(providerMutate) {
     mutate = providerMutate;
     const stopQueue = queue.start(handleChangeSent);
-    const stopWatchingConnection = connection.onReconnect(resync);
+    // If a proxy blocks one request and passes the others, every resync causes another reconnect.
+    const resyncThrottled = throttle(resync, RECONNECT_THROTTLE_MS);
+    const stopWatchingConnection = connection.onReconnect(resyncThrottled);
     // If the socket chunk fails to load, screens still revalidate on mount and focus.
     const subscription = api
       .subscribeToUpdates({ onUpdate: handleLiveUpdate, onConnect: resync })
@@ -111,6 +118,7 @@ export function createSync({ userId, api, cache, queue, connection }) {
       mutate = null;
       stopQueue();
       stopWatchingConnection();
+      resyncThrottled.cancel();
       subscription.then((unsubscribe) => unsubscribe());
     };
   }

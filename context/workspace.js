@@ -1,5 +1,6 @@
 import { openUserStorage } from '../utils/userStorage';
 import { createCache } from './cache';
+import { addCacheEviction } from './cacheEviction';
 import { createPersistentStore } from './persistentStore';
 import { createSync } from './sync';
 import { createWriteQueue } from './writeQueue';
@@ -16,30 +17,23 @@ export async function openWorkspace({ userId, api, device, connection, feedback 
     ['cache', 'queue', 'draft', 'setting'].map((name) => openUserStorage(device, name, userId)),
   );
   const cache = createCache(cacheStorage);
+  const withCacheEviction = (storage) =>
+    addCacheEviction(storage, cache, () => feedback.showError(STORAGE_FULL_MESSAGE));
 
-  /** Wraps `setItem` to evict the cache when the device is full. It resolves to true if stored. */
-  const addCacheEviction = (storage) => ({
-    ...storage,
-    async setItem(name, json) {
-      const write = () => storage.setItem(name, json);
-      try {
-        await write().catch(() => cache.evictAll().then(write));
-        return true;
-      } catch {
-        feedback.showError(STORAGE_FULL_MESSAGE);
-        return false;
-      }
-    },
-  });
-
-  const drafts = createPersistentStore(addCacheEviction(draftStorage));
-  const settings = createPersistentStore(addCacheEviction(settingStorage));
+  const drafts = createPersistentStore(withCacheEviction(draftStorage));
+  const settings = createPersistentStore(withCacheEviction(settingStorage));
   const queue = createWriteQueue({
-    storage: addCacheEviction(queueStorage),
+    storage: withCacheEviction(queueStorage),
     api,
     device,
     feedback,
   });
   const sync = createSync({ userId, api, cache, queue, connection });
-  return { id: device.createId(), userId, api, cache, drafts, settings, queue, sync };
+
+  function close() {
+    queue.stopWatchingOtherTabs();
+    return cache.close();
+  }
+
+  return { id: device.createId(), userId, api, cache, drafts, settings, queue, sync, close };
 }

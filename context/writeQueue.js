@@ -82,9 +82,16 @@ export function createWriteQueue({ storage, api, device, feedback }) {
   const flushDebounced = debounce(flush, NOTE_DEBOUNCE_MS);
   // Each tab sends its own changes. This covers a tab that is closed before it can.
   const sendForOtherTab = debounce(sendPending, OTHER_TAB_DELAY_MS);
+  // This cannot wait for `start`: a change that another tab removed until then would be resent.
+  const stopWatchingOtherTabs = changeStore.watchOtherTabs({
+    onSent: (change) => onSent?.(change),
+    onSaved: sendForOtherTab,
+  });
 
   function appendChange(change) {
-    const lastCreatedAt = store.getState().pending.at(-1)?.createdAt ?? 0;
+    // `createdAt` orders the queue, so it must increase even if the device clock is set back.
+    const { pending, rejected } = store.getState();
+    const lastCreatedAt = Math.max(pending.at(-1)?.createdAt ?? 0, rejected.at(-1)?.createdAt ?? 0);
     const createdAt = Math.max(Date.now(), lastCreatedAt + 1);
     return saveChange({ ...change, id: device.createId(), createdAt });
   }
@@ -92,11 +99,9 @@ export function createWriteQueue({ storage, api, device, feedback }) {
   /** Starts sending, and calls `listener(change)` after each success. Returns the stop function. */
   function start(listener) {
     onSent = listener;
-    const stopWatching = changeStore.watchOtherTabs({ onSent, onSaved: sendForOtherTab });
     sendPending();
     return () => {
       onSent = null;
-      stopWatching();
       clearTimeout(retryTimer);
       flushDebounced.cancel();
       sendForOtherTab.cancel();
@@ -119,5 +124,6 @@ export function createWriteQueue({ storage, api, device, feedback }) {
 
     removeChange,
     clear: changeStore.clear,
+    stopWatchingOtherTabs,
   };
 }
