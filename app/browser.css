@@ -1,4 +1,4 @@
-/* What only a browser needs. Phones ignore this file. */
+/* Web-only styles. Native bundles ignore this file. */
 
 html,
 body,
@@ -25,6 +25,11 @@ html body :is(input, textarea, [data-inset-focus]):focus-visible {
   outline-offset: -2px;
 }
 
+/* The minifier applies Tailwind's low-contrast placeholder colour to the empty input itself. */
+html :is(input, textarea):placeholder-shown {
+  color: var(--ink);
+}
+
 textarea[data-grows] {
   field-sizing: content;
 }
@@ -42,7 +47,7 @@ dialog::backdrop {
   background: none;
 }
 
-/* The sortable list claims every touch, which would stop the page from scrolling under a finger. */
+/* gesture-handler sets touch-action: none on the whole list, which would block page scrolling. */
 [data-sortable] * {
   touch-action: pan-y !important;
 }

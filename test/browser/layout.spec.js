@@ -8,29 +8,37 @@ const VARIANTS = [
   { width: 320, fontSize: '100%' },
 ];
 
-/** Runs in the page. Returns the texts that extend past the side of any element that contains them. */
+/** Runs in the page. Returns the texts that extend past the side of an ancestor element. */
 function findClippedTexts() {
   const TOLERANCE_PX = 2;
-  const walker = document.createTreeWalker(document.getElementById('root'), NodeFilter.SHOW_TEXT);
-  const range = document.createRange();
-  const clippedTexts = new Set();
 
-  while (walker.nextNode()) {
-    const textNode = walker.currentNode;
-    if (textNode.parentElement.closest('[aria-hidden="true"]')) continue;
-    // A space at a line break hangs outside the line, so each word is measured by itself.
-    for (const match of textNode.data.matchAll(/\S+/g)) {
+  function isInsideAncestors({ left, right }, element) {
+    const box = element.getBoundingClientRect();
+    const isInside = left >= box.left - TOLERANCE_PX && right <= box.right + TOLERANCE_PX;
+    if (!isInside && box.width > 0) return false;
+    return (
+      element.matches('body, dialog') || isInsideAncestors({ left, right }, element.parentElement)
+    );
+  }
+
+  // A space at a line break hangs outside the line, so each word is measured by itself.
+  const getWordRects = (textNode) =>
+    [...textNode.data.matchAll(/\S+/g)].flatMap((match) => {
+      const range = document.createRange();
       range.setStart(textNode, match.index);
       range.setEnd(textNode, match.index + match[0].length);
-      const { left, right, width } = range.getBoundingClientRect();
-      for (let element = textNode.parentElement; element; element = element.parentElement) {
-        const box = element.getBoundingClientRect();
-        const isOutside = left < box.left - TOLERANCE_PX || right > box.right + TOLERANCE_PX;
-        if (width > 0 && box.width > 0 && isOutside) clippedTexts.add(textNode.data);
-      }
-    }
+      return [...range.getClientRects()].filter(({ width }) => width > 1);
+    });
+
+  const walker = document.createTreeWalker(document.getElementById('root'), NodeFilter.SHOW_TEXT);
+  const clippedTexts = [];
+  while (walker.nextNode()) {
+    const { data, parentElement } = walker.currentNode;
+    if (parentElement.closest('[aria-hidden="true"]')) continue;
+    const rects = getWordRects(walker.currentNode);
+    if (!rects.every((rect) => isInsideAncestors(rect, parentElement))) clippedTexts.push(data);
   }
-  return [...clippedTexts];
+  return clippedTexts;
 }
 
 for (const [tourName, visitScreens] of Object.entries(TOURS)) {
