@@ -8,7 +8,6 @@ body,
 
 body {
   overflow: hidden;
-  overflow-wrap: anywhere;
   background: var(--page);
 }
 

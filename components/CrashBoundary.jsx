@@ -13,6 +13,7 @@ export class CrashBoundary extends Component {
 
   componentDidCatch(error) {
     reportCrash(error);
+    this.props.onCrash?.();
   }
 
   restartApp = () => {

@@ -13,7 +13,7 @@ export function ListScreen({ header, rows, floatingButton }) {
         data={rows}
         keyExtractor={getRowKey}
         renderItem={renderRow}
-        estimatedItemSize={72}
+        estimatedItemSize={52}
         recycleItems={false}
         ListHeaderComponent={
           <PageColumn>

@@ -32,12 +32,13 @@ const renderItem = ({ item, drag, isActive }) => (
 );
 
 /** The organiser's agenda rows. `actions` is from useAgendaActions. */
-export function SortableAgenda({ agenda, actions }) {
+export function SortableAgenda({ agenda, actions, isDraggable }) {
   const layoutKey = agenda.map(({ title, outcome, carriedTo }) => [title, outcome, !carriedTo]);
   return (
     <AgendaContext value={{ agenda, actions }}>
       <SortableList
         ids={agenda.map(({ id }) => id)}
+        isDraggable={isDraggable}
         layoutKey={layoutKey.join()}
         renderItem={renderItem}
         onReorder={actions.reorderItems}

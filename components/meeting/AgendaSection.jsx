@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { View } from 'react-native';
 import { formatCount } from '../../domain/text';
 import { useAgendaActions } from '../../hooks/useAgendaActions';
@@ -11,6 +12,9 @@ import { Section } from '../Section';
 import { Text } from '../Text';
 import { AgendaComposer } from './AgendaComposer';
 import { AgendaItem, SortableAgenda } from './AgendaList';
+
+/** Enough rows to fill a screen. */
+const INITIAL_ROW_COUNT = 12;
 
 function ProgressBar({ fraction }) {
   return (
@@ -41,6 +45,9 @@ export function AgendaSection({ detail }) {
   const { agenda } = detail;
   const canEdit = usePermission(detail.meeting, 'editAgenda');
   const actions = useAgendaActions(detail);
+  // The first paint has only the visible rows, without dragging. The rest renders in the background.
+  const isComplete = useDeferredValue(true, false);
+  const rows = isComplete ? agenda : agenda.slice(0, INITIAL_ROW_COUNT);
   const doneCount = agenda.filter(({ done }) => done).length;
   const counter = (
     <Announcement variant="small" tone="muted">
@@ -53,7 +60,9 @@ export function AgendaSection({ detail }) {
       {agenda.length > 0 && <ProgressBar fraction={doneCount / agenda.length} />}
       {canEdit ? (
         <Card>
-          {agenda.length > 0 && <SortableAgenda agenda={agenda} actions={actions} />}
+          {agenda.length > 0 && (
+            <SortableAgenda agenda={rows} actions={actions} isDraggable={isComplete} />
+          )}
           <AgendaComposer
             occurrenceId={detail.id}
             seriesId={detail.seriesId}
@@ -63,7 +72,7 @@ export function AgendaSection({ detail }) {
         </Card>
       ) : (
         <ListCard>
-          {agenda.map((item) => (
+          {rows.map((item) => (
             <AgendaItem key={item.id} item={item} onToggle={actions.toggleItem} />
           ))}
           {agenda.length === 0 && (

@@ -19,9 +19,9 @@ export function loadDraggableList() {
  * Renders `renderItem({ item: id, drag, isActive })` for each of `ids`, and calls
  * `onReorder(ids)` after a drag. `layoutKey` must change whenever a row's height can.
  */
-export const SortableList = memo(function SortableList(props) {
+export const SortableList = memo(function SortableList({ isDraggable, ...props }) {
   const { DraggableList } = useModuleStore();
   useEffect(() => loadDraggableList(), []);
-  if (DraggableList) return <DraggableList {...props} />;
+  if (isDraggable && DraggableList) return <DraggableList {...props} />;
   return props.ids.map((item) => props.renderItem({ item }));
 }, isEqual);
