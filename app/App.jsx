@@ -10,6 +10,7 @@ import { useEffect, useState } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { CrashBoundary } from '../components/CrashBoundary';
+import { ICON_FONT } from '../components/Icon';
 import { StoresContext } from '../context/stores';
 import { useStores } from '../hooks/useStores';
 import { Navigation } from './Navigation';
@@ -17,7 +18,12 @@ import { NamePrompt } from './screens/NamePrompt';
 import { SignIn } from './screens/SignIn';
 import { WorkspaceProvider } from './WorkspaceProvider';
 
-const FONTS = { SpaceGrotesk_400Regular, SpaceGrotesk_500Medium, SpaceGrotesk_700Bold };
+const FONTS = {
+  SpaceGrotesk_400Regular,
+  SpaceGrotesk_500Medium,
+  SpaceGrotesk_700Bold,
+  ...ICON_FONT,
+};
 const TODAY_STATE = { routes: [{ name: 'Tabs', state: { routes: [{ name: 'Today' }] } }] };
 
 SplashScreen.preventAutoHideAsync();

@@ -1,12 +1,20 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { View } from 'react-native';
+import { Text } from 'react-native';
 import { TONE_CLASSES } from './Text';
 
-/** A decorative icon. Its box has a fixed size, so the layout does not shift when the font loads. */
+/** App loads this with the text fonts, so an icon is one Text with no loading state of its own. */
+export const ICON_FONT = Ionicons.font;
+
+/** A decorative icon. The control or text beside it carries the accessible name. */
 export function Icon({ name, size = 20, tone = 'muted' }) {
   return (
-    <View aria-hidden style={{ width: size, height: size }} className="items-center justify-center">
-      <Ionicons name={name} size={size} className={TONE_CLASSES[tone]} />
-    </View>
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      style={{ fontFamily: Ionicons.getFontFamily(), fontSize: size, lineHeight: size }}
+      className={`web:select-none ${TONE_CLASSES[tone]}`}
+    >
+      {String.fromCodePoint(Ionicons.glyphMap[name])}
+    </Text>
   );
 }

@@ -1,3 +1,5 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useDeferredValue } from 'react';
 import useSWR from 'swr';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
@@ -7,15 +9,18 @@ import { useWorkspace } from './useStores';
 // useNote reads note changes itself, so that a keystroke re-renders only the note field.
 const selectNonNoteChanges = ({ pending }) => pending.filter(({ type }) => type !== 'note');
 
+/** A covered screen stays mounted. It gets `value` late, so it never delays the focused screen. */
+function useDeferredWhileCovered(value) {
+  const deferredValue = useDeferredValue(value);
+  return useIsFocused() ? value : deferredValue;
+}
+
 /** Reads `key` (see utils/cacheKeys.js) cache first, with the queued changes applied. */
 export function useQuery(key, swrOptions) {
   const { queue, cache, userId } = useWorkspace();
-  const { data, error, mutate } = useSWR(key, swrOptions);
+  const { data: cachedData, error, mutate } = useSWR(key, swrOptions);
   const changes = useStore(queue, useShallow(selectNonNoteChanges));
-  return {
-    // With `keepPreviousData`, swr returns the previous key's data even for a null `key`.
-    data: key ? applyChanges(key, data, changes, { cache, userId }) : undefined,
-    error,
-    refetch: () => mutate(),
-  };
+  // With `keepPreviousData`, swr returns the previous key's data even for a null `key`.
+  const data = key ? applyChanges(key, cachedData, changes, { cache, userId }) : undefined;
+  return { data: useDeferredWhileCovered(data), error, refetch: () => mutate() };
 }

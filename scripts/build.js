@@ -1,4 +1,4 @@
-/** `npm run build [folder]`: the web app, with its service worker and compressed twins. */
+/** `npm run build [outputDirectory]`: exports the web app, with a service worker, precompressed. */
 import { readdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { promisify } from 'node:util';
@@ -7,34 +7,46 @@ import { generateSW } from 'workbox-build';
 import { exportApp } from './expo.js';
 
 const COMPRESSIBLE = /\.(html|js|css|ttf|svg|webmanifest)$/;
-const folder = process.argv[2] ?? 'dist';
+const outputDirectory = process.argv[2] ?? 'dist';
 
-async function compress(file) {
+const listFiles = async (pattern) =>
+  (await readdir(outputDirectory, { recursive: true })).filter((name) => pattern.test(name));
+
+/** Without these links, the fonts are requested only after the entry script has run. */
+async function addFontPreloads() {
+  const links = (await listFiles(/\.ttf$/)).map(
+    (name) => `<link rel="preload" as="font" fetchpriority="low" crossorigin href="/${name}">`,
+  );
+  const indexFile = path.join(outputDirectory, 'index.html');
+  const html = await readFile(indexFile, 'utf8');
+  await writeFile(indexFile, html.replace('</body>', `${links.join('\n')}\n</body>`));
+}
+
+async function compressFile(name) {
+  const file = path.join(outputDirectory, name);
   const content = await readFile(file);
   await writeFile(`${file}.br`, await promisify(brotliCompress)(content));
   await writeFile(`${file}.gz`, await promisify(gzip)(content, { level: 9 }));
 }
 
-exportApp('--platform', 'web', '--output-dir', folder);
+exportApp('--platform', 'web', '--output-dir', outputDirectory);
+await addFontPreloads();
 
 await generateSW({
-  globDirectory: folder,
+  globDirectory: outputDirectory,
   globPatterns: ['**/*.{html,js,css,ttf,png,svg,webmanifest}'],
-  // The defaults leave out node_modules/, which is in the path of the fonts.
+  // The default ignores node_modules/, which is in the path of the fonts.
   globIgnores: [],
   maximumFileSizeToCacheInBytes: 5_000_000,
   dontCacheBustURLsMatching: /^(_expo\/static|assets)\//,
   navigateFallback: '/index.html',
   navigateFallbackDenylist: [/^\/api\//],
-  // A new release serves the next start. An open page is never reloaded unasked.
+  // A new release serves the next page load. An open page is never reloaded automatically.
   skipWaiting: true,
   clientsClaim: true,
   inlineWorkboxRuntime: true,
   sourcemap: false,
-  swDest: path.join(folder, 'sw.js'),
+  swDest: path.join(outputDirectory, 'sw.js'),
 });
 
-const names = await readdir(folder, { recursive: true });
-await Promise.all(
-  names.filter((name) => COMPRESSIBLE.test(name)).map((name) => compress(path.join(folder, name))),
-);
+await Promise.all((await listFiles(COMPRESSIBLE)).map(compressFile));
