@@ -8,9 +8,9 @@ const APP_LAYERS = ['app', 'components', 'hooks', 'context', 'utils', 'domain'];
 const APP_ONLY = APP_LAYERS.slice(0, -1);
 
 const zones = [
-  ...APP_LAYERS.slice(1).map((target, above) => ({
+  ...APP_LAYERS.slice(1).map((target, index) => ({
     target,
-    from: APP_LAYERS.slice(0, above + 1),
+    from: APP_LAYERS.slice(0, index + 1),
     message: `Imports run one way: ${APP_LAYERS.join(' → ')}.`,
   })),
   { target: ['index.js', ...APP_LAYERS], from: 'server', message: 'Share it through domain/.' },
@@ -53,4 +53,5 @@ export default defineConfig([
     languageOptions: { globals: globals.node },
     rules: { 'expo/no-dynamic-env-var': 'off', 'expo/no-env-var-destructuring': 'off' },
   },
+  { files: ['test/phones/**'], languageOptions: { globals: globals.jest } },
 ]);

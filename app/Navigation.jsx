@@ -13,7 +13,6 @@ import { Sidebar } from '../components/Sidebar';
 import { loadDraggableList } from '../components/sortable/SortableList';
 import { TabBar } from '../components/TabBar';
 import { ToastHost } from '../components/ToastHost';
-import { WhenFocused } from '../components/WhenFocused';
 import { useColors } from '../hooks/useColors';
 import { useLayout } from '../hooks/useLayout';
 import { useFeedback } from '../hooks/useStores';
@@ -75,16 +74,6 @@ function StackLayout({ state, navigation, children }) {
   );
 }
 
-// iOS presents a Modal only from the topmost view controller, so the focused screen hosts dialogs.
-const renderScreenLayout = ({ children }) => (
-  <>
-    {children}
-    <WhenFocused>
-      <DialogHost />
-    </WhenFocused>
-  </>
-);
-
 export function Navigation({ initialState, onStateChange }) {
   const feedback = useFeedback();
   const theme = {
@@ -110,17 +99,14 @@ export function Navigation({ initialState, onStateChange }) {
       initialState={initialState}
       onStateChange={handleStateChange}
     >
-      <Stack.Navigator
-        screenOptions={PAGE_OPTIONS}
-        layout={(props) => <StackLayout {...props} />}
-        screenLayout={renderScreenLayout}
-      >
+      <Stack.Navigator screenOptions={PAGE_OPTIONS} layout={(props) => <StackLayout {...props} />}>
         <Stack.Screen name="Tabs" component={Tabs} />
         {renderScreens(Stack.Screen, PAGE_ROUTES)}
         <Stack.Group screenOptions={SHEET_OPTIONS}>
           {renderScreens(Stack.Screen, SHEET_ROUTES)}
         </Stack.Group>
       </Stack.Navigator>
+      <DialogHost />
       <ToastHost />
     </NavigationContainer>
   );
