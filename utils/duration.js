@@ -1,5 +1,5 @@
 const HOURS_AND_MINUTES =
-  /^(?:(\d*[.,]?\d+)\s*(?::|h|hrs?|hours?)\.?)?\s*(?:(\d+)\s*(?:m|mins?|minutes?)?\.?)?$/i;
+  /^(?:(\d*[.,]?\d+)\s*(?::|h|hrs?|hours?)[.,]?(?:\s+and)?)?\s*(?:(\d+)\s*(?:m|mins?|minutes?)?\.?)?$/i;
 
 /** Parses "90", "90 min", "1:30", "1h 30" or "1.5 hours" to minutes. Returns null otherwise. */
 export function parseDuration(text) {

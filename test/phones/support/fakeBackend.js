@@ -1,5 +1,6 @@
 /** The in-memory API fake: the real API client, over the real routes, with no sockets between. */
 import { randomUUID } from 'node:crypto';
+import mapKeys from 'lodash/mapKeys';
 import { attachLiveUpdates } from '../../../server/live/liveUpdates';
 import { authenticateToken } from '../../../server/users/sessions';
 import { createApi } from '../../../utils/api';
@@ -44,7 +45,8 @@ function createNetwork(server, sockets) {
     if (fault.delayMs) await sleep(Math.min(fault.delayMs, timeout));
     if (fault.delayMs >= timeout) throw new Error(timeoutErrorMessage);
     if (fault.isDropped || fault.isResponseLost) throw new Error('Network Error');
-    return { status: response.status, headers: response.headers, data: response.body };
+    const responseHeaders = mapKeys(response.headers, (value, name) => name.toLowerCase());
+    return { status: response.status, headers: responseHeaders, data: response.body };
   }
 
   async function subscribeToUpdates(token, subscriber) {

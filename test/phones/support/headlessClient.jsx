@@ -11,6 +11,8 @@ import { KEYS } from '../../../utils/cacheKeys';
 import { createFakeDevice, createFakeHardware } from './fakeDevice';
 import { advanceTime } from './time';
 
+jest.mock('@react-navigation/native', () => ({ useIsFocused: () => true }));
+
 const STARTUP_MS = 50;
 const UNLOADED_NOTE = { body: '', version: 0 };
 
