@@ -16,7 +16,7 @@ export function Notice({ icon, message, isError, action, onDismiss, className = 
         <Announcement
           role={isError ? 'alert' : 'status'}
           variant="small"
-          className="shrink grow basis-[10rem] py-2.5 pr-2"
+          className="shrink grow basis-[6.5rem] py-2.5 pr-2"
         >
           {message}
         </Announcement>

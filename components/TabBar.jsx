@@ -15,7 +15,7 @@ export function TabBar({ tabs, activeName, onSelect }) {
     >
       <View
         role="tablist"
-        className="mx-auto w-full max-w-sheet flex-row flex-wrap rounded-[32px] border border-line bg-card p-1 shadow-floating"
+        className="mx-auto w-full max-w-sheet flex-row flex-wrap rounded-[20px] min-[360px]:rounded-[32px] border border-line bg-card p-1 shadow-floating"
       >
         {tabs.map(({ name, title, icon }) => {
           const isActive = name === activeName;
@@ -26,7 +26,7 @@ export function TabBar({ tabs, activeName, onSelect }) {
               role="tab"
               aria-selected={isActive}
               onPress={() => onSelect(name)}
-              className={`min-h-13 min-w-11 grow items-center justify-center gap-0.5 rounded-full py-1.5 min-[360px]:px-1 ${isActive ? 'bg-fill' : 'bg-transparent'}`}
+              className={`min-h-13 min-w-11 grow items-center justify-center gap-0.5 rounded-control py-1.5 min-[360px]:rounded-full min-[360px]:px-1 ${isActive ? 'bg-fill' : 'bg-transparent'}`}
             >
               <Icon name={isActive ? icon : `${icon}-outline`} tone={tone} />
               <Text variant="caption" tone={tone} maxFontSizeMultiplier={1.5}>

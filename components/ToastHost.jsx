@@ -22,7 +22,7 @@ function ToastContent({ message, undo }) {
 
   // The right margin keeps the toast clear of the floating "+" button.
   return (
-    <View className="ml-5 mr-22 min-h-12 max-w-sheet flex-row items-center rounded-control bg-ink shadow-lg">
+    <View className="ml-5 mr-22 md:ml-22 min-h-12 max-w-sheet flex-row items-center rounded-control bg-ink shadow-floating">
       <Announcement variant="label" tone="page" className="shrink px-4 py-3">
         {message}
       </Announcement>

@@ -28,7 +28,7 @@ function DragHandle({ title, onDragStart }) {
 
 function Outcome({ text }) {
   return (
-    <View className="mb-3 ml-13 mr-4 gap-0.5 rounded-box bg-tint px-3 py-2">
+    <View className="mx-4 mb-3 md:ml-13 gap-0.5 rounded-box bg-tint px-3 py-2">
       <Text variant="caption" tone="accent">
         Outcome · Everyone in the meeting can see this
       </Text>

@@ -12,7 +12,7 @@ const DURATION_OPTIONS = [30, 60, 90, 120].map((value) => ({
 }));
 
 /** The fields of the meeting editor. `form` is from useForm, with the values of meetingForm.js. */
-export function MeetingFields({ form, autoFocus }) {
+export function MeetingFields({ form, autoFocus, repeatHint }) {
   const { values, getFieldProps } = form;
   const getInputProps = (field) => ({ ...getFieldProps(field), onSubmit: form.submit });
   const durationProps = getInputProps('duration');
@@ -43,7 +43,12 @@ export function MeetingFields({ form, autoFocus }) {
         />
       </View>
       <TextField label="Location" placeholder="Optional" {...getInputProps('location')} />
-      <ChipsField label="Repeat" options={RECURRENCE_OPTIONS} {...getFieldProps('recurrence')} />
+      <ChipsField
+        label="Repeat"
+        hint={repeatHint}
+        options={RECURRENCE_OPTIONS}
+        {...getFieldProps('recurrence')}
+      />
       {values.recurrence === 'monthly' && (
         <ChipsField
           label="Each month"

@@ -1,14 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
+import dayjs from 'dayjs';
 import { View } from 'react-native';
 import { formatCount } from '../../domain/text';
 import { useLayout } from '../../hooks/useLayout';
 import { usePermission } from '../../hooks/useMeeting';
-import {
-  formatLongDate,
-  formatMediumDate,
-  formatShortDate,
-  formatTimeRange,
-} from '../../utils/dates';
+import { formatLongDate, formatMediumDate, formatTimeRange } from '../../utils/dates';
 import { joinDetails } from '../../utils/labels';
 import { getPendingInvitations } from '../../utils/meetings';
 import { Avatar } from '../Avatar';
@@ -21,16 +17,17 @@ import { MeetingMenuButton } from './MeetingMenuButton';
 
 const MAX_AVATAR_COUNT = 4;
 
-function SiblingButton({ direction, occurrenceId, startAt, ...iconProps }) {
+function SiblingButton({ direction, occurrenceId, startAt, dateFormat, ...iconProps }) {
   const navigation = useNavigation();
   if (!occurrenceId) return null;
-  const date = formatShortDate(startAt);
+  const date = dayjs(startAt).format(dateFormat);
   return (
     <Button
       variant="secondary"
       isCompact
       label={date}
       aria-label={`${direction} occurrence, ${date}`}
+      className="max-[374px]:!gap-0 max-[374px]:!px-2"
       onPress={() => navigation.setParams({ occurrenceId })}
       {...iconProps}
     />
@@ -38,6 +35,7 @@ function SiblingButton({ direction, occurrenceId, startAt, ...iconProps }) {
 }
 
 function Toolbar({ detail }) {
+  const dateFormat = detail.recurrence === 'yearly' ? 'YYYY' : 'D MMM';
   return (
     <View className="shrink flex-row flex-wrap justify-end gap-2">
       <SiblingButton
@@ -45,12 +43,14 @@ function Toolbar({ detail }) {
         icon="chevron-back"
         occurrenceId={detail.previousId}
         startAt={detail.previousStartAt}
+        dateFormat={dateFormat}
       />
       <SiblingButton
         direction="Next"
         trailingIcon="chevron-forward"
         occurrenceId={detail.nextId}
         startAt={detail.nextStartAt}
+        dateFormat={dateFormat}
       />
       <MeetingMenuButton detail={detail} />
     </View>
