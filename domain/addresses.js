@@ -13,8 +13,14 @@ const normalizeAddress = (token) =>
     .replace(/['.:]{1,3}$/, '')
     .toLowerCase();
 
+const normalizeName = (name) =>
+  name
+    .replace(/^(?:to|cc|bcc|from):\s*/i, '')
+    .replace(/\s?[,:–-]$/, '')
+    .replace(/^'(.*)'$/, '$1');
+
 function parseEntry(entry) {
-  const tokens = entry.split(/[\s<>()[\]"“”]+/).filter(Boolean);
+  const tokens = entry.split(/[\s<>()[\]"“”]+|,(?=\S*@)/).filter(Boolean);
   const emails = [...new Set(tokens.filter((token) => token.includes('@')).map(normalizeAddress))];
   if (emails.length === 0 || !emails.every(isAddress)) return null;
   const name = emails.length === 1 ? tokens.filter((token) => !token.includes('@')).join(' ') : '';
@@ -27,7 +33,7 @@ function splitAtCommas(line) {
   for (const segment of line.split(',')) {
     const entry = [entries.pop(), segment].filter((part) => part.trim()).join(',');
     entries.push(entry);
-    if (/@|\w\.\w{2}/.test(segment)) entries.push('');
+    if (/@|\w\.[a-z]{2}/.test(segment)) entries.push('');
   }
   return entries;
 }
@@ -45,7 +51,7 @@ export function parseAddresses(text) {
     const parsed = parseEntry(entry);
     if (!parsed) rejected.push(entry.trim());
     for (const { email, name } of parsed ?? []) {
-      if (!people.has(email)) people.set(email, { email, name: name.replace(/\s?[,:–-]$/, '') });
+      if (!people.has(email)) people.set(email, { email, name: normalizeName(name) });
     }
   }
   return { people: [...people.values()], rejected };
