@@ -14,6 +14,7 @@ import { ICON_FONT } from '../components/Icon';
 import { StoresContext } from '../context/stores';
 import { useStores } from '../hooks/useStores';
 import { Navigation } from './Navigation';
+import { createSavedNavigation } from './savedNavigation';
 import { NamePrompt } from './screens/NamePrompt';
 import { SignIn } from './screens/SignIn';
 import { WorkspaceProvider } from './WorkspaceProvider';
@@ -24,45 +25,27 @@ const FONTS = {
   SpaceGrotesk_700Bold,
   ...ICON_FONT,
 };
-const TODAY_STATE = { routes: [{ name: 'Tabs', state: { routes: [{ name: 'Today' }] } }] };
 
 SplashScreen.preventAutoHideAsync();
 
-/** Returns the navigation state to start from. If it is undefined, the URL decides. */
-function getInitialState(savedStates, userId) {
-  // The URL still shows the screen that the previous user had open.
-  const followsOtherUser = savedStates.size > 0 && !savedStates.has(userId);
-  return followsOtherUser ? TODAY_STATE : savedStates.get(userId);
-}
-
 function SessionRouter() {
   const { user, workspace, endReason } = useStore(useStores().session);
-  // Navigation state by user id, so that an expired session returns to the same screen.
-  const [savedStates] = useState(() => new Map());
-  const userId = user?.id;
+  const [savedNavigation] = useState(createSavedNavigation);
+  const hasSignedOut = !workspace && endReason === 'signOut';
 
   useEffect(() => {
-    if (userId && !savedStates.has(userId)) savedStates.set(userId, undefined);
-    if (!userId && endReason === 'signOut') savedStates.clear();
-  }, [savedStates, userId, endReason]);
+    if (hasSignedOut) savedNavigation.clear();
+  }, [savedNavigation, hasSignedOut]);
 
   if (!workspace) return <SignIn endReason={endReason} />;
-
   return (
     <WorkspaceProvider key={workspace.id} workspace={workspace}>
-      {user.displayName ? (
-        <Navigation
-          initialState={getInitialState(savedStates, userId)}
-          onStateChange={(state) => savedStates.set(userId, state)}
-        />
-      ) : (
-        <NamePrompt />
-      )}
+      {user.displayName ? <Navigation savedNavigation={savedNavigation} /> : <NamePrompt />}
     </WorkspaceProvider>
   );
 }
 
-/** A cached response that crashes a screen would do so on every restart. Offline it is all there is. */
+/** A cached response that crashes a screen would do so on every restart. Offline it is kept. */
 function dropLoadedResponses({ session, connection }) {
   const cache = session.getState().workspace?.cache;
   if (!cache || connection.getState().isOffline) return;

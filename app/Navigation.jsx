@@ -5,7 +5,7 @@ import {
   NavigationContainer,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { DialogHost } from '../components/DialogHost';
@@ -15,7 +15,7 @@ import { TabBar } from '../components/TabBar';
 import { ToastHost } from '../components/ToastHost';
 import { useColors } from '../hooks/useColors';
 import { useLayout } from '../hooks/useLayout';
-import { useFeedback } from '../hooks/useStores';
+import { useFeedback, useWorkspace } from '../hooks/useStores';
 import { linking } from './linking';
 import { PAGE_ROUTES, SHEET_ROUTES, TAB_ROUTES } from './routes';
 
@@ -74,7 +74,9 @@ function StackLayout({ state, navigation, children }) {
   );
 }
 
-export function Navigation({ initialState, onStateChange }) {
+export function Navigation({ savedNavigation }) {
+  const { userId } = useWorkspace();
+  const [initialState] = useState(() => savedNavigation.getInitialState(userId));
   const feedback = useFeedback();
   const theme = {
     ...DefaultTheme,
@@ -88,7 +90,7 @@ export function Navigation({ initialState, onStateChange }) {
 
   function handleStateChange(state) {
     feedback.dismissScreenFeedback();
-    onStateChange(state);
+    savedNavigation.saveState(userId, state);
   }
 
   return (
@@ -97,6 +99,7 @@ export function Navigation({ initialState, onStateChange }) {
       theme={theme}
       documentTitle={DOCUMENT_TITLE}
       initialState={initialState}
+      onReady={() => savedNavigation.saveState(userId, initialState)}
       onStateChange={handleStateChange}
     >
       <Stack.Navigator screenOptions={PAGE_OPTIONS} layout={(props) => <StackLayout {...props} />}>
