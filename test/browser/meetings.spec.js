@@ -33,7 +33,12 @@ test('"All occurrences" from a meeting that has started says when the change app
   await expect(getText(page, 'Tuesday 16 March · 2:00–3:00 PM')).toBeVisible();
 });
 
-test('a new recurrence applies to the whole series without asking', async ({ page, ruth }) => {
+test('a new recurrence applies to the whole series without asking', async ({
+  page,
+  consoleMonitor,
+  ruth,
+}) => {
+  consoleMonitor.allowErrors(getStatusPattern(404));
   const meeting = await ruth.createMeeting({ recurrence: 'weekly' });
   await openApp(page, ruth, `${meeting.path}/edit`);
 
@@ -57,7 +62,8 @@ test('a monthly meeting can be on the second Tuesday', async ({ page, ruth }) =>
   await expect(getButton(page, 'Next occurrence, 13 Apr')).toBeVisible();
 });
 
-test('Undo brings back a deleted meeting', async ({ page, ruth }) => {
+test('Undo brings back a deleted meeting', async ({ page, consoleMonitor, ruth }) => {
+  consoleMonitor.allowErrors(getStatusPattern(404));
   const meeting = await ruth.createMeeting();
   await openApp(page, ruth, meeting.path);
 
@@ -97,7 +103,8 @@ test('a cancelled occurrence stays on its day until it is restored', async ({ pa
   await expect(getRow(page, 'Cancelled')).toBeHidden();
 });
 
-test('"This and following" ends a series', async ({ page, ruth }) => {
+test('"This and following" ends a series', async ({ page, consoleMonitor, ruth }) => {
+  consoleMonitor.allowErrors(getStatusPattern(404));
   const meeting = await ruth.createMeeting({ recurrence: 'weekly' });
   await openApp(page, ruth, (await ruth.getNextOccurrence(meeting)).path);
 

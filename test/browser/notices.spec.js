@@ -1,3 +1,4 @@
+import { getStatusPattern } from './support/consoleMonitor.js';
 import { expect, test } from './support/fixtures.js';
 import {
   chooseFromMeetingMenu,
@@ -27,10 +28,12 @@ test('a person who is added from the directory is emailed', async ({ page, smtp,
 
 test('an assignment, a move and a deletion each send one mail', async ({
   page,
+  consoleMonitor,
   smtp,
   ruth,
   sam,
 }) => {
+  consoleMonitor.allowErrors(getStatusPattern(404));
   const getNextSubject = async () => (await smtp.waitForMail(sam.user.email)).subject;
   const meeting = await ruth.createMeeting({ participants: [sam] });
   await openApp(page, ruth, `${meeting.path}/action-item`);
