@@ -3,6 +3,7 @@ import { ApiError } from '../utils/apiError';
 import { reportCrash } from '../utils/crashReports';
 import { createChangeStore } from './changeStore';
 import { CHANGE_TYPES, getTargetKey } from './changeTypes';
+import { createStaleEditGuard } from './staleEdits';
 
 const NOTE_DEBOUNCE_MS = 1000;
 const OTHER_TAB_DELAY_MS = 3000;
@@ -12,6 +13,7 @@ const getBackoffMs = (failureCount) => Math.min(1000 * 2 ** failureCount, 30_000
 export function createWriteQueue({ storage, api, device, feedback }) {
   const changeStore = createChangeStore(storage);
   const { store, findLatest, saveChange, removeChange } = changeStore;
+  const { recordMerge, rebaseEdit } = createStaleEditGuard();
   const debouncedTargets = new Set();
   /** Null while the queue is stopped. */
   let onSent = null;
@@ -34,6 +36,9 @@ export function createWriteQueue({ storage, api, device, feedback }) {
     const latestChange = findLatest(request);
     if (!latestChange) return;
     const result = mergeResponse?.(response, request, latestChange) ?? { change, isComplete: true };
+    if (change.type === 'note') {
+      recordMerge(change.occurrenceId, latestChange.body, result.change.body);
+    }
     if (result.message && onSent) feedback.showToast(result.message);
     if (result.isComplete) {
       onSent?.(result.change);
@@ -115,7 +120,8 @@ export function createWriteQueue({ storage, api, device, feedback }) {
     addChange: (change) => appendChange(change).then(sendPending),
 
     /** Persists one edit of a note. `serverNote` is the cached Note that the field was showing. */
-    editNote(occurrenceId, body, serverNote) {
+    editNote(occurrenceId, typedBody, serverNote) {
+      const body = rebaseEdit(occurrenceId, typedBody);
       const newChange = { type: 'note', occurrenceId, base: serverNote };
       debouncedTargets.add(getTargetKey(newChange));
       flushDebounced();

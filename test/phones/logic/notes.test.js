@@ -76,6 +76,35 @@ test('two edits of the same line are both kept, with a message', async () => {
   expect(client.getFeedback().toast.message).toMatch('Both texts are kept');
 });
 
+describe("after another device's line is merged into the field", () => {
+  beforeEach(async () => {
+    await client.typeNote('Call A');
+    await scenario.saveNote('Order candles');
+    await advanceTime(1010);
+    expect(client.getScreen().note.body).toBe('Order candles\nCall A');
+  });
+
+  test('keystrokes that the native input made on the old text do not delete it', async () => {
+    await client.typeNote('Call An');
+    await client.typeNote('Call Ann');
+    await advanceTime(2000);
+    expect(await scenario.fetchNote()).toBe('Order candles\nCall Ann');
+  });
+
+  test('an immediate keystroke on that line does not double it', async () => {
+    await client.typeNote('Order candles!\nCall A');
+    await advanceTime(2000);
+    expect(await scenario.fetchNote()).toBe('Order candles!\nCall A');
+  });
+
+  test('the user can delete it', async () => {
+    await advanceTime(1000);
+    await client.typeNote('Call A');
+    await advanceTime(2000);
+    expect(await scenario.fetchNote()).toBe('Call A');
+  });
+});
+
 describe('N4: after a save whose response is lost', () => {
   beforeEach(async () => {
     client.network.setFaults((request) => isNoteSave(request) && FAULTS.loseResponse);
