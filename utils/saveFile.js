@@ -5,6 +5,6 @@ import { shareAsync } from 'expo-sharing';
 export async function saveTextFile(fileName, text) {
   const file = new File(Paths.cache, fileName);
   file.create({ overwrite: true });
-  await file.write(text);
+  file.write(text);
   await shareAsync(file.uri, { mimeType: 'text/plain', UTI: 'public.plain-text' });
 }
