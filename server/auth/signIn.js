@@ -8,15 +8,18 @@ import { assertNotLockedOut, recordSignInFailure } from './lockout.js';
 
 const WRONG_CODE_MESSAGE = 'That code is wrong or has expired. Check it, or ask for a new one';
 
-function isStaffOrInvited(context, email) {
-  const { adminEmails, staffDomains } = context.settings;
-  const [, domain] = email.split('@');
-  return (
-    adminEmails.includes(email) ||
-    staffDomains.includes(domain) ||
-    hasPendingInvitation(context, email)
-  );
+/** Some mail servers relay `user%host@domain` and `host!user@domain` to `user@host`. */
+const ROUTING_CHARACTERS = /[%!]/;
+
+function isStaffAddress({ staffDomains }, email) {
+  const [localPart, domain] = email.split('@');
+  return staffDomains.includes(domain) && !ROUTING_CHARACTERS.test(localPart);
 }
+
+const isStaffOrInvited = (context, email) =>
+  context.settings.adminEmails.includes(email) ||
+  isStaffAddress(context.settings, email) ||
+  hasPendingInvitation(context, email);
 
 /** The optional service `isAddressAllowed` replaces the rule for addresses with no account. */
 function canSignIn(context, email) {

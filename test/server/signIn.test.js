@@ -33,7 +33,14 @@ describe('allowed addresses', () => {
     assert.equal((await server.signIn('vicar@example.org')).isAdmin, true);
   });
 
-  for (const email of [UNKNOWN_EMAIL, 'a@notstmarks.example', 'a@sub.stmarks.example']) {
+  const externalEmails = [
+    UNKNOWN_EMAIL,
+    'a@notstmarks.example',
+    'a@sub.stmarks.example',
+    'a%example.org@stmarks.example',
+    'example.org!a@stmarks.example',
+  ];
+  for (const email of externalEmails) {
     test(`${email} gets no code`, async (t) => {
       const server = await startTestServer(t);
       assert.equal(await server.requestCode(email), undefined);
