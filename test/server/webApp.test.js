@@ -4,9 +4,8 @@ import path from 'node:path';
 import { test } from 'node:test';
 import { brotliCompressSync, gzipSync } from 'node:zlib';
 import supertest from 'supertest';
-import { readSettings } from '../../server/settings.js';
 import { createTemporaryDirectory } from '../support/temporaryDirectory.js';
-import { startTestServer, TEST_ENVIRONMENT } from '../support/testServer.js';
+import { startTestServer } from '../support/testServer.js';
 
 const BUNDLE_PATH = '/_expo/static/js/web/index-0123abcd.js';
 const BUILD_FILES = {
@@ -24,8 +23,7 @@ async function serveFiles(t, files = BUILD_FILES) {
     writeFileSync(`${file}.br`, brotliCompressSync(content));
     writeFileSync(`${file}.gz`, gzipSync(content));
   }
-  const settings = { ...readSettings(TEST_ENVIRONMENT), webRoot };
-  const { url } = await startTestServer(t, { settings });
+  const { url } = await startTestServer(t, { env: { WEB_ROOT: webRoot } });
   return supertest(url);
 }
 
@@ -75,6 +73,18 @@ test('a missing asset returns 404 instead of index.html', async (t) => {
 test('a malformed asset URL returns 400', async (t) => {
   const client = await serveFiles(t);
   assert.equal((await client.get('/assets/%E0%A4%A')).status, 400);
+});
+
+test('a POST to a page returns a 404 that can be decoded', async (t) => {
+  const client = await serveFiles(t);
+  const { status, text } = await client.post('/').set('Accept-Encoding', 'gzip');
+  assert.deepEqual([status, text], [404, 'Not Found']);
+});
+
+test('an error response for a hashed asset is not cacheable', async (t) => {
+  const client = await serveFiles(t);
+  const { status, headers } = await client.get(BUNDLE_PATH).set('Range', 'bytes=9999-');
+  assert.deepEqual([status, headers['cache-control']], [416, 'no-store']);
 });
 
 test('without a build, the root URL names the build command', async (t) => {
