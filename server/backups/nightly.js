@@ -1,4 +1,5 @@
 import dayjs from 'dayjs';
+import { toIso } from '../time.js';
 import { createBackup, listBackups } from './backupFiles.js';
 
 const BACKUP_HOUR = 3;
@@ -9,6 +10,10 @@ function getLastScheduledTime(now) {
   return (today.isAfter(now) ? today.subtract(1, 'day') : today).valueOf();
 }
 
+/** Omits a backup that a wrong system clock dated after `now`, which would always be the latest. */
+const listPastBackups = (backupDir, now) =>
+  listBackups(backupDir).filter(({ createdAt }) => createdAt <= now);
+
 /** State is read from `backupDir`, not from the database, so it stays correct after a restore. */
 export function createNightlyBackups({ db, clock, settings: { backupDir }, log }) {
   let lastError = null;
@@ -18,7 +23,7 @@ export function createNightlyBackups({ db, clock, settings: { backupDir }, log }
     createIfDue() {
       const now = clock.now();
       try {
-        const latest = listBackups(backupDir).find(({ kind }) => kind === 'nightly');
+        const latest = listPastBackups(backupDir, now).find(({ kind }) => kind === 'nightly');
         if (!latest || latest.createdAt < getLastScheduledTime(now)) {
           const file = createBackup(db, { backupDir, kind: 'nightly', createdAt: now });
           log.info({ file }, 'backup created');
@@ -32,9 +37,8 @@ export function createNightlyBackups({ db, clock, settings: { backupDir }, log }
 
     getStatus() {
       try {
-        const [latest] = listBackups(backupDir);
-        const lastBackupAt = latest ? new Date(latest.createdAt).toISOString() : null;
-        return { lastBackupAt, backupError: lastError };
+        const [latest] = listPastBackups(backupDir, clock.now());
+        return { lastBackupAt: toIso(latest?.createdAt ?? null), backupError: lastError };
       } catch (error) {
         return { lastBackupAt: null, backupError: error.message };
       }

@@ -8,6 +8,12 @@ import { getActionItemsLink } from '../web/links.js';
 
 const REMINDER_HOUR = 7;
 
+/**
+ * If the system clock is set back by up to this much, the checkpoint is kept and no reminder repeats.
+ * A checkpoint further ahead is reset, because it would suppress every reminder until that date.
+ */
+const MAX_CLOCK_CORRECTION_MS = DAY_MS;
+
 export const areRemindersEnabled = ({ db }, userId) =>
   !db.getValue('SELECT 1 FROM reminderOptOuts WHERE userId = ?', userId);
 
@@ -65,6 +71,8 @@ export function enqueueReminders(context) {
     const document = buildReminderDocument(settings, assignedItems);
     enqueueMail(context, { kind: 'reminder', recipients: [email], document });
   }
-  // max() keeps the checkpoint monotonic if the system clock is set back.
-  db.run('UPDATE reminderCheckpoint SET processedUntil = max(processedUntil, ?)', now);
+
+  const isSmallClockCorrection =
+    now < processedUntil && processedUntil - now <= MAX_CLOCK_CORRECTION_MS;
+  if (!isSmallClockCorrection) db.run('UPDATE reminderCheckpoint SET processedUntil = ?', now);
 }

@@ -15,6 +15,13 @@ const runBackupScript = (cwd, env) => spawnScript('server/backups/main.js', { cw
 const listBackupTimes = ({ settings }) =>
   listBackups(settings.backupDir).map(({ createdAt }) => createdAt);
 
+async function runBackupJobAt({ clock, server }, localTimes) {
+  for (const localTime of localTimes) {
+    clock.set(localTime);
+    await server.runJob('backup');
+  }
+}
+
 function deleteDatabase(file) {
   for (const suffix of ['', '-wal', '-shm']) rmSync(file + suffix, { force: true });
 }
@@ -64,11 +71,15 @@ test('one nightly backup is created per day, from 03:00 server time', async (t) 
     '2027-03-02T03:00',
     '2027-03-02T23:00',
   ];
-  for (const localTime of localTimes) {
-    app.clock.set(localTime);
-    await app.server.runJob('backup');
-  }
+  await runBackupJobAt(app, localTimes);
   assert.deepEqual(listBackupTimes(app), ['2027-03-02T03:00', '2027-03-01T12:00'].map(Date.parse));
+});
+
+test('nightly backups resume after a system clock in the wrong year is corrected', async (t) => {
+  const app = await startTestServer(t);
+  const localTimes = ['2037-03-01T12:00', '2027-03-01T12:00'];
+  await runBackupJobAt(app, localTimes);
+  assert.deepEqual(listBackupTimes(app), localTimes.map(Date.parse));
 });
 
 test('the last 14 nightly backups and every manual backup are retained', async (t) => {

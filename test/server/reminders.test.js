@@ -79,6 +79,13 @@ test('setting the system clock back does not repeat a reminder', async (t) => {
   assert.deepEqual(await runRemindersAt(app, REMINDER_TIME), []);
 });
 
+test('reminders resume after a system clock in the wrong year is corrected', async (t) => {
+  const { app } = await setUpDueItem(t);
+  await runRemindersAt(app, '2037-03-13T12:00:00Z');
+  await runRemindersAt(app, '2027-03-13T12:00:00Z');
+  assert.equal((await runRemindersAt(app, REMINDER_TIME)).length, 1);
+});
+
 const SUPPRESSING_ACTIONS = {
   'the assignee has disabled reminders': ({ david }) =>
     david.patch('/me/preferences', { reminders: false }),
