@@ -11,6 +11,12 @@ const INITIAL_BACKOFF_MS = 2 * SECOND_MS;
 const MAX_BACKOFF_MS = 15 * MINUTE_MS;
 const FAILED_MAIL_RETENTION_MS = 30 * DAY_MS;
 
+/** The outbox without invitations to deleted series, which are held in case of a restore. */
+const FROM_ACTIVE_MAILS = `FROM outbox
+  LEFT JOIN invitations ON invitations.id = invitationId
+  LEFT JOIN meetingSeries ON meetingSeries.id = meetingSeriesId
+  WHERE deletedAt IS NULL`;
+
 const rescheduleMails = ({ db }, recipient, nextAttemptAt) =>
   db.run(
     'UPDATE outbox SET nextAttemptAt = ? WHERE recipient = ? AND nextAttemptAt IS NOT NULL',
@@ -35,16 +41,12 @@ export function enqueueMail(context, { kind, recipients, document, invitationId 
   context.emit('mailEnqueued');
 }
 
-/** Returns each recipient's oldest due mail, except invitations to a deleted series. */
+/** Returns each recipient's oldest due mail. */
 export const listDueMails = ({ db, now }, limit) =>
   db.all(
     `SELECT id, recipient AS "to", kind, invitationId, subject, text, html FROM outbox
      WHERE rowid IN (
-       SELECT min(outbox.rowid) FROM outbox
-       LEFT JOIN invitations ON invitations.id = invitationId
-       LEFT JOIN meetingSeries ON meetingSeries.id = meetingSeriesId
-       WHERE nextAttemptAt <= ? AND deletedAt IS NULL
-       GROUP BY recipient)
+       SELECT min(outbox.rowid) ${FROM_ACTIVE_MAILS} AND nextAttemptAt <= ? GROUP BY recipient)
      ORDER BY attempts, rowid LIMIT ?`,
     now,
     limit,
@@ -95,7 +97,7 @@ export const deleteRecipientMails = ({ db }, recipient) =>
 export const listFailingMails = ({ db }) =>
   db
     .all(
-      `SELECT id, recipient AS "to", kind, error, attempts, nextAttemptAt IS NULL AS gaveUp
-       FROM outbox WHERE error IS NOT NULL ORDER BY rowid DESC LIMIT 100`,
+      `SELECT outbox.id, recipient AS "to", kind, error, attempts, nextAttemptAt IS NULL AS gaveUp
+       ${FROM_ACTIVE_MAILS} AND error IS NOT NULL ORDER BY outbox.rowid DESC LIMIT 100`,
     )
     .map((mail) => ({ ...mail, gaveUp: Boolean(mail.gaveUp) }));

@@ -129,6 +129,14 @@ test('GET /team lists a transient failure until the mail is sent', async (t) => 
   assert.deepEqual(await getFailingMails(), []);
 });
 
+test('GET /team omits a failing invitation once its meeting is deleted', async (t) => {
+  const { smtp, admin, meeting, sendInvitation, getFailingMails } = await setUpSmtp(t);
+  smtp.rejectRecipient(INVITEE, 451, 'Try later');
+  await sendInvitation();
+  await admin.delete(`/meetings/${meeting.id}`);
+  assert.deepEqual(await getFailingMails(), []);
+});
+
 test('a permanent failure is not retried', async (t) => {
   const { smtp, sendInvitation, flushAfter, countAttempts } = await setUpSmtp(t);
   smtp.rejectRecipient(INVITEE);
