@@ -1,15 +1,16 @@
 /** Builds documents from an API Detail. Fields are selected by name, which excludes the note. */
 
-const DUE_DATE_FORMAT = new Intl.DateTimeFormat('en-GB', {
+const DATE_FORMAT = new Intl.DateTimeFormat('en-GB', {
   day: 'numeric',
   month: 'long',
   year: 'numeric',
   timeZone: 'UTC',
 });
 
-/** `dueDate` is a calendar date with no zone, so it is both parsed and formatted in UTC. */
-export const formatDueDate = (dueDate) =>
-  dueDate ? `Due ${DUE_DATE_FORMAT.format(new Date(`${dueDate}T00:00:00Z`))}` : 'No due date';
+/** `date` is 'YYYY-MM-DD' and has no zone, so it is both parsed and formatted in UTC. */
+export const formatDate = (date) => DATE_FORMAT.format(new Date(`${date}T00:00:00Z`));
+
+export const formatDueDate = (dueDate) => (dueDate ? `Due ${formatDate(dueDate)}` : 'No due date');
 
 export const getDisplayName = (person) => person.displayName || person.email || 'A colleague';
 

@@ -1,6 +1,7 @@
 /** The text of each notice, as a document for domain/document.js. `context.user` is the actor. */
-import { formatDueDate, getDisplayName } from '../../domain/recap.js';
+import { formatDate, formatDueDate, getDisplayName } from '../../domain/recap.js';
 import { formatDateTime, formatRecurrence } from '../occurrences/format.js';
+import { toLocalDate } from '../occurrences/timeZones.js';
 import { getActionItemsLink, getHomeLink, getOccurrenceLink } from '../web/links.js';
 
 const formatSignInHelp = (email) =>
@@ -9,8 +10,16 @@ const formatSignInHelp = (email) =>
 const formatIntroduction = ({ churchName = 'your church' }) =>
   `Vestry is where the staff of ${churchName} keep their meeting agendas, notes and action items.`;
 
+/** Omits an end date before `occurrence`, which a cancellation of that occurrence has just set. */
+function formatPattern(series, occurrence) {
+  const { recurrenceUntil, timeZone } = series;
+  const hasEndDate =
+    recurrenceUntil !== null && recurrenceUntil >= toLocalDate(occurrence.startAt, timeZone);
+  return formatRecurrence(series) + (hasEndDate ? `, until ${formatDate(recurrenceUntil)}` : '');
+}
+
 function buildScheduleSection(heading, { series, occurrence, isWholeSeries }) {
-  const details = [isWholeSeries && formatRecurrence(series), occurrence.location];
+  const details = [isWholeSeries && formatPattern(series, occurrence), occurrence.location];
   const text = formatDateTime(occurrence.startAt, series.timeZone);
   return { heading, lines: [{ text, detail: details.filter(Boolean).join(' · ') }] };
 }

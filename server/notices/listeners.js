@@ -1,6 +1,7 @@
 import { listParticipants } from '../access/participants.js';
 import { enqueueMail } from '../mail/outbox.js';
-import { findCurrentOccurrence } from '../occurrences/queries.js';
+import { hasStarted } from '../occurrences/occurrences.js';
+import { findCurrentOccurrence, findScheduledOccurrence } from '../occurrences/queries.js';
 import { findSeries } from '../occurrences/series.js';
 import { MINUTE_MS } from '../time.js';
 import { findUser } from '../users/users.js';
@@ -29,24 +30,46 @@ function notifyUsers(context, kind, users, document) {
   enqueueMail(context, { kind, recipients, document });
 }
 
-/** Returns a listener that mails the participants, unless the event's occurrence has ended. */
-const createStatusListener =
-  ({ kind, buildDocument, isWholeSeries = false }) =>
+const notifyParticipants = (context, kind, series, document) =>
+  notifyUsers(context, kind, listParticipants(context, series.id), document);
+
+/** Returns a listener for the cancellation or restoration of an occurrence that has not ended. */
+const createOccurrenceListener =
+  (kind, buildDocument) =>
   ({ series, occurrence, following = false }, context) => {
     if (hasEnded(context, occurrence)) return;
-    const meeting = { series, occurrence, isWholeSeries: isWholeSeries || following };
-    const participants = listParticipants(context, series.id);
-    notifyUsers(context, kind, participants, buildDocument(context, meeting));
+    const meeting = { series, occurrence, isWholeSeries: following };
+    notifyParticipants(context, kind, series, buildDocument(context, meeting));
   };
 
+/** Returns a listener for the deletion or restoration of a series with a scheduled occurrence. */
+const createSeriesListener =
+  (kind, buildDocument) =>
+  ({ series, occurrence }, context) => {
+    if (hasEnded(context, occurrence) || occurrence.cancelled) return;
+    const meeting = { series, occurrence, isWholeSeries: true };
+    notifyParticipants(context, kind, series, buildDocument(context, meeting));
+  };
+
+const notifyOfCancellation = createOccurrenceListener('cancellation', buildCancelledDocument);
+
+/** Announces the first scheduled occurrence of the new pattern, or a cancellation if it has none. */
+function notifyOfRecurrenceChange({ series, before, after }, context) {
+  const from = Math.max(after.startAt, context.now + 1);
+  const occurrence = findScheduledOccurrence(context, series, from);
+  if (occurrence) {
+    const meeting = { series, occurrence, isWholeSeries: true };
+    notifyParticipants(context, 'move', series, buildRecurrenceChangedDocument(context, meeting));
+  } else if (!hasStarted(context, before)) {
+    notifyOfCancellation({ series, occurrence: before, following: true }, context);
+  }
+}
+
 function notifyOfMove({ series, scope, before, after, recurrenceChanged }, context) {
-  if (hasEnded(context, before) && hasEnded(context, after)) return;
-  if (scope === 'this' && after.cancelled) return;
+  if (recurrenceChanged) return notifyOfRecurrenceChange({ series, before, after }, context);
+  if (after.cancelled || (hasEnded(context, before) && hasEnded(context, after))) return;
   const meeting = { series, occurrence: after, isWholeSeries: scope === 'all' };
-  const document = recurrenceChanged
-    ? buildRecurrenceChangedDocument(context, meeting)
-    : buildMovedDocument(context, meeting, before.startAt);
-  notifyUsers(context, 'move', listParticipants(context, series.id), document);
+  notifyParticipants(context, 'move', series, buildMovedDocument(context, meeting, before.startAt));
 }
 
 function notifyNewParticipant({ seriesId, userId }, context) {
@@ -75,24 +98,10 @@ const OPT_IN_LISTENERS = {
   meetingMoved: notifyOfMove,
   participantAdded: notifyNewParticipant,
   actionItemAssigned: notifyAssignee,
-  occurrenceCancelled: createStatusListener({
-    kind: 'cancellation',
-    buildDocument: buildCancelledDocument,
-  }),
-  occurrenceRestored: createStatusListener({
-    kind: 'restoration',
-    buildDocument: buildRestoredDocument,
-  }),
-  meetingDeleted: createStatusListener({
-    kind: 'cancellation',
-    buildDocument: buildDeletedDocument,
-    isWholeSeries: true,
-  }),
-  meetingRestored: createStatusListener({
-    kind: 'restoration',
-    buildDocument: buildRestoredDocument,
-    isWholeSeries: true,
-  }),
+  occurrenceCancelled: notifyOfCancellation,
+  occurrenceRestored: createOccurrenceListener('restoration', buildRestoredDocument),
+  meetingDeleted: createSeriesListener('cancellation', buildDeletedDocument),
+  meetingRestored: createSeriesListener('restoration', buildRestoredDocument),
 };
 
 /** Every listener runs before the commit, so a mail is stored atomically with its cause. */

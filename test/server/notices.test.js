@@ -117,6 +117,41 @@ test('restoring an occurrence with notify=true retracts the cancellation', async
   assert.equal(mail.subject, 'Back on: Staff meeting, Tuesday 16 March 2027, 9:00 AM CDT');
 });
 
+test('deleting and restoring a series with no scheduled occurrence mails nobody', async (t) => {
+  const overrides = { recurrence: 'none', startAt: '2027-03-16T09:00:00-05:00' };
+  const { app, ruth, meeting, occurrenceId } = await setUpParticipants(t, overrides);
+  await ruth.delete(`/occurrences/${occurrenceId}`);
+  await ruth.delete(`/meetings/${meeting.id}?notify=true`);
+  await ruth.post(`/meetings/${meeting.id}/restore?notify=true`);
+  assert.deepEqual(await drainMails(app), []);
+});
+
+/** Applies `changes` to all occurrences with notify=true. Resolves to the first mail. */
+async function editAllAndGetMail({ app, ruth, meeting, occurrenceId }, changes) {
+  await ruth.put(`/meetings/${meeting.id}?notify=true`, { scope: 'all', occurrenceId, ...changes });
+  return (await drainMails(app))[0];
+}
+
+test('recurrence "none" on a past occurrence announces a cancellation', async (t) => {
+  const fixture = await setUpParticipants(t);
+  fixture.app.clock.set('2027-03-17T12:00:00Z');
+  const mail = await editAllAndGetMail(fixture, { recurrence: 'none' });
+  assert.equal(mail.subject, 'Cancelled: Staff meeting, Tuesday 23 March 2027, 9:00 AM CDT');
+});
+
+test('a new recurrence from a cancelled occurrence announces the next scheduled one', async (t) => {
+  const fixture = await setUpParticipants(t);
+  await fixture.ruth.delete(`/occurrences/${fixture.occurrenceId}`);
+  const mail = await editAllAndGetMail(fixture, { recurrence: 'biweekly' });
+  assert.equal(mail.subject, 'New dates: Staff meeting, Tuesday 30 March 2027, 9:00 AM CDT');
+});
+
+test('a move that also sets an end date announces that date', async (t) => {
+  const changes = { startAt: NEW_START, recurrenceUntil: '2027-03-31' };
+  const mail = await editAllAndGetMail(await setUpParticipants(t), changes);
+  assert.match(mail.text, /Weekly on Wednesday, until 31 March 2027/);
+});
+
 test('creating a meeting mails each participant except the organiser', async (t) => {
   const { app, ruth, david } = await setUpParticipants(t);
   const participantIds = [ruth.id, david.id, david.id];
