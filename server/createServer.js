@@ -5,12 +5,10 @@ import { createApi } from './api/createApi.js';
 import { createApiRouter } from './api/createApiRouter.js';
 import { createNightlyBackups } from './backups/nightly.js';
 import { createEventBus } from './events.js';
-import { deleteFeed } from './feed/feeds.js';
 import { createJobs } from './jobs.js';
 import { attachLiveUpdates } from './live/liveUpdates.js';
 import { createRequestLogger } from './log.js';
 import { createMailWorker } from './mail/mailWorker.js';
-import { deleteRecipientMails } from './mail/outbox.js';
 import { registerNoticeListeners } from './notices/listeners.js';
 import { routes } from './routes.js';
 import { createSecurityHeaders } from './web/securityHeaders.js';
@@ -32,10 +30,6 @@ export function createServer({ db, mailer, clock, settings, log, isAddressAllowe
   registerNoticeListeners(events);
   events.onAfterCommit('mailEnqueued', mailWorker.flushOutbox);
   events.onAfterCommit('codeIssued', mailWorker.sendSignInCode);
-  events.onBeforeCommit('userDeactivated', ({ user }, context) => {
-    deleteFeed(context, user.id);
-    deleteRecipientMails(context, user.email);
-  });
 
   const app = express()
     // In any other `env`, Express's default error handler sends the stack trace to the client.

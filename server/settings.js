@@ -36,8 +36,8 @@ function parsePublicUrl(value) {
 /** Nodemailer accepts a URL directly, but then a query parameter can disable TLS. */
 function parseSmtpUrl(value) {
   const url = new URL(value);
-  if (!['smtp:', 'smtps:'].includes(url.protocol) || !url.hostname || !isOriginOnly(url))
-    return null;
+  const isValid = ['smtp:', 'smtps:'].includes(url.protocol) && url.hostname && isOriginOnly(url);
+  if (!isValid) return null;
   const secure = url.protocol === 'smtps:';
   const [user, pass] = [url.username, url.password].map(decodeURIComponent);
   return {
@@ -45,7 +45,7 @@ function parseSmtpUrl(value) {
     port: Number(url.port || (secure ? 465 : 587)),
     secure,
     requireTLS: !isLoopback(url),
-    // A mail server on this machine seldom has a certificate for the name "localhost".
+    // An SMTP server on loopback rarely has a certificate that is valid for `url.hostname`.
     ignoreTLS: isLoopback(url),
     auth: user ? { user, pass } : undefined,
   };
@@ -64,7 +64,7 @@ function parseSender(value) {
 
 function parseDomains(value) {
   const tokens = value.toLowerCase().match(/[^\s,;]+/g) ?? [];
-  const domains = tokens.map((word) => word.replace(/^@/, ''));
+  const domains = tokens.map((token) => token.replace(/^@/, ''));
   return domains.every((domain) => isAddress(`staff@${domain}`)) ? domains : null;
 }
 
@@ -73,10 +73,11 @@ const parsePort = (value) =>
   /^\d+$/.test(value) && Number(value) < 2 ** 16 ? Number(value) : null;
 
 function parseTrustProxy(value) {
-  const lower = value.toLowerCase();
-  const trust = /^(true|false|\d+)$/.test(lower) ? JSON.parse(lower) : lower;
-  express().set('trust proxy', trust);
-  return trust;
+  const text = value.toLowerCase();
+  const trustProxy = /^(true|false|\d+)$/.test(text) ? JSON.parse(text) : text;
+  // Express throws if the value is invalid.
+  express().set('trust proxy', trustProxy);
+  return trustProxy;
 }
 
 const Environment = z.object({
@@ -94,7 +95,7 @@ const Environment = z.object({
     parseAddressList,
   ),
   STAFF_DOMAINS: defineSetting(
-    'domains such as example.org, split by commas',
+    'domains such as example.org, with commas between them',
     parseDomains,
   ).default([]),
   CHURCH_NAME: requiredString.optional(),

@@ -1,8 +1,10 @@
-/** Administrators' operations on accounts, which span sessions, participants and invitations. */
+/** Administrators' operations on accounts, which span several features. */
 import { removeUserFromAllSeries, restoreDormantSeries } from '../access/participants.js';
 import { ConflictError, IdConflictError, ValidationError } from '../api/errors.js';
 import { deleteCodes } from '../auth/codes.js';
+import { deleteFeed } from '../feed/feeds.js';
 import { acceptInvitations, deletePendingInvitations } from '../invitations/invitations.js';
+import { deleteRecipientMails } from '../mail/outbox.js';
 import { deleteUserSessions } from '../users/sessions.js';
 import { createUser, findActiveUser, findUser, setUserActive } from '../users/users.js';
 
@@ -36,11 +38,12 @@ export function deactivateAccount(context, account) {
 
   const user = setUserActive(context, account, false);
   deleteUserSessions(context, user.id);
-  // The address may be reused, and an outstanding code must not open its next account.
+  deleteFeed(context, user.id);
+  // The address may be reused, so no code or unsent mail can carry over to its next account.
   deleteCodes(context, user.email);
+  deleteRecipientMails(context, user.email);
   const dormantSeriesIds = removeUserFromAllSeries(context, user.id);
   for (const seriesId of dormantSeriesIds) deletePendingInvitations(context, seriesId);
-  context.emit('userDeactivated', { user });
   return user;
 }
 
@@ -48,6 +51,5 @@ export function reactivateAccount(context, account) {
   assertAddressAvailable(context, account.email);
   const user = setUserActive(context, account, true);
   restoreDormantSeries(context, user.id);
-  context.emit('userReactivated', { user });
   return user;
 }

@@ -1,3 +1,4 @@
+import { getDisplayName } from '../../domain/recap.js';
 import { listAllOwnActionItems } from '../actions/actionItems.js';
 import { listOwnNotes } from '../notes/notes.js';
 import { formatDateTime } from '../occurrences/format.js';
@@ -24,9 +25,8 @@ const formatTemplate = ({ name, items }) =>
 
 /** Returns the user's notes, action items and templates as plain text. */
 export function buildExportText(context) {
-  const { displayName, email } = context.user;
   const sections = [
-    `Vestry: the notes, action items and templates of ${displayName || email}`,
+    `Vestry: the notes, action items and templates of ${getDisplayName(context.user)}`,
     formatSection('My notes', listOwnNotes(context).map(formatNote)),
     formatSection('My action items', listAllOwnActionItems(context).map(formatActionItem)),
     formatSection('My templates', listOwnTemplates(context).map(formatTemplate)),

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { boolean } from '../api/fields.js';
+import * as field from '../api/fields.js';
 import { hasFeed } from '../feed/feeds.js';
 import { areRemindersEnabled, setRemindersEnabled } from '../notices/reminders.js';
 
@@ -13,7 +13,7 @@ export const preferenceRoutes = [
   {
     method: 'PATCH',
     path: '/me/preferences',
-    body: z.object({ reminders: boolean('Reminders') }),
+    body: z.object({ reminders: field.boolean('Reminders') }),
     handle(context) {
       setRemindersEnabled(context, context.user.id, context.body.reminders);
       return getPreferences(context);

@@ -58,9 +58,9 @@ export const isSessionValid = ({ db, now }, tokenHash) =>
     now - IDLE_TIMEOUT_MS,
   ) === 1;
 
-export function deleteSession({ db, emit }, { tokenHash, user }) {
+export function deleteSession({ db, emit }, { tokenHash }) {
   db.run('DELETE FROM sessions WHERE tokenHash = ?', tokenHash);
-  emit('sessionsEnded', { userId: user.id, tokenHashes: [tokenHash] });
+  emit('sessionsEnded', { tokenHashes: [tokenHash] });
 }
 
 export function deleteUserSessions({ db, emit }, userId) {
@@ -68,5 +68,5 @@ export function deleteUserSessions({ db, emit }, userId) {
     'DELETE FROM sessions WHERE userId = ? RETURNING tokenHash',
     userId,
   );
-  emit('sessionsEnded', { userId, tokenHashes });
+  emit('sessionsEnded', { tokenHashes });
 }

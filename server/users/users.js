@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import { getDisplayName } from '../../domain/recap.js';
 
 export const USER_COLUMNS = 'users.id, users.email, users.displayName, users.active';
 
 const collator = new Intl.Collator('en');
-const compareNames = (a, b) => collator.compare(a.displayName || a.email, b.displayName || b.email);
+const compareNames = (a, b) => collator.compare(getDisplayName(a), getDisplayName(b));
 
 /** Converts a row of `USER_COLUMNS` to an API User. */
 export const toUser = ({ settings }, { id, email, displayName, active }) => ({
@@ -37,18 +38,18 @@ export function createUser(context, { id = randomUUID(), email, displayName = ''
      VALUES (:id, :email, :email, :displayName, :now)`,
     { id, email, displayName, now: context.now },
   );
-  context.emit('userChanged', { userId: id });
+  context.emit('userChanged');
   return findUser(context, id);
 }
 
 export function renameUser(context, id, displayName) {
   context.db.run('UPDATE users SET displayName = ? WHERE id = ?', displayName, id);
-  context.emit('userChanged', { userId: id });
+  context.emit('userChanged');
   return findUser(context, id);
 }
 
 export function setUserActive(context, { id, email }, isActive) {
   context.db.run('UPDATE users SET authSubject = ? WHERE id = ?', isActive ? email : null, id);
-  context.emit('userChanged', { userId: id });
+  context.emit('userChanged');
   return findUser(context, id);
 }

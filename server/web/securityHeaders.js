@@ -14,7 +14,7 @@ export function createSecurityHeaders({ publicUrl, crashReportOrigin }) {
       directives: {
         defaultSrc: [SELF],
         scriptSrc: [SELF],
-        // react-native-web writes its styles into the page as it runs.
+        // react-native-web injects inline styles at run time.
         styleSrc: [SELF, "'unsafe-inline'"],
         imgSrc: [SELF, 'data:'],
         connectSrc: [SELF, liveOrigin, crashReportOrigin].filter(Boolean),
