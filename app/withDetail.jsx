@@ -5,8 +5,9 @@ import { useDetail } from '../hooks/useMeeting';
 import { useWorkspace } from '../hooks/useStores';
 import { ApiError } from '../utils/apiError';
 
-const findItem = ({ agenda, actionItems, earlierActionItems }, itemId) =>
-  [...agenda, ...actionItems, ...earlierActionItems].find(({ id }) => id === itemId);
+/** Returns the items of `detail` that a sheet with `permission` edits. */
+const getEditableItems = ({ agenda, actionItems, earlierActionItems }, permission) =>
+  permission === 'editActionItems' ? [...actionItems, ...earlierActionItems] : agenda;
 
 /**
  * Wraps a sheet that needs the Detail of the route's `occurrenceId`. `Component` receives `detail`
@@ -29,7 +30,7 @@ export function withDetail(Component, { title, permission }) {
     if (!hasPermission(getRoles(detail.meeting, userId), permission)) {
       return renderFallback({ error: new ApiError(403, 'No access') });
     }
-    const item = findItem(detail, itemId);
+    const item = getEditableItems(detail, permission).find(({ id }) => id === itemId);
     if (itemId && !item) {
       return renderFallback({ error: new ApiError(404, 'This item has been deleted.') });
     }

@@ -17,8 +17,14 @@ export function useForm({ draftName, initialValues, validate, onSubmit, onSucces
   const draft = useStore(drafts, (state) => state[draftName]);
   const [errors, setErrors] = useState({});
   const values = { ...initialValues, ...draft };
+  const isDirty = Object.keys(values).some((field) => values[field] !== initialValues[field]);
+  const [isRestored, setIsRestored] = useState(isDirty);
 
-  const discardDraft = () => drafts.setValue(draftName, undefined);
+  function discardDraft() {
+    drafts.setValue(draftName, undefined);
+    setErrors({});
+    setIsRestored(false);
+  }
 
   function setValue(field, value) {
     drafts.setValue(draftName, { ...drafts.getState()[draftName], [field]: value });
@@ -49,7 +55,9 @@ export function useForm({ draftName, initialValues, validate, onSubmit, onSucces
 
   return {
     values,
-    isDirty: Object.keys(values).some((field) => values[field] !== initialValues[field]),
+    isDirty,
+    /** True if the form opened with unsaved edits from an earlier visit. */
+    isRestored,
     isSubmitting: mutation.isPending,
     submit: () => (isQueued ? saveValues() : checkValues() && mutation.run()),
     discardDraft,

@@ -1,19 +1,32 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { parseAddresses } from '../domain/addresses';
 import { LIMITS } from '../domain/limits';
 import { useStores } from './useStores';
 
+const SHARED_DEVICE_KEY = 'isSharedDevice';
 const EMAIL_STEP = { email: null, codeText: '', requestCount: 0, error: null, isPending: false };
 
 /** The state of the two sign-in steps. `email` is set once a code has been requested for it. */
-export function useSignIn({ wasSharedDevice }) {
-  const { session } = useStores();
+export function useSignIn() {
+  const { device, session } = useStores();
   const [state, setState] = useState({
     ...EMAIL_STEP,
     emailText: '',
-    isSharedDevice: wasSharedDevice,
+    isSharedDevice: false,
   });
   const updateState = (changes) => setState((current) => ({ ...current, ...changes }));
+
+  // The office computer stays marked as shared for whoever signs in next.
+  useEffect(() => {
+    device.storage.getItem(SHARED_DEVICE_KEY).then((json) => {
+      if (JSON.parse(json)) setState((current) => ({ ...current, isSharedDevice: true }));
+    });
+  }, [device]);
+
+  function setIsSharedDevice(isSharedDevice) {
+    updateState({ isSharedDevice });
+    device.storage.setItem(SHARED_DEVICE_KEY, JSON.stringify(isSharedDevice));
+  }
 
   async function sendRequest(request) {
     if (state.isPending) return;
@@ -47,7 +60,7 @@ export function useSignIn({ wasSharedDevice }) {
     ...state,
     setEmailText: (emailText) => updateState({ emailText, error: null }),
     setCodeText: (codeText) => updateState({ codeText, error: null }),
-    setIsSharedDevice: (isSharedDevice) => updateState({ isSharedDevice }),
+    setIsSharedDevice,
     resetEmail: () => updateState(EMAIL_STEP),
     requestCode,
     submitCode,

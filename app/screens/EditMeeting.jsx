@@ -1,5 +1,4 @@
 import { MeetingFields } from '../../components/meeting/MeetingFields';
-import { Notice } from '../../components/Notice';
 import { NotifyCheckbox } from '../../components/NotifyCheckbox';
 import { FormSheet } from '../../components/Sheet';
 import { useCloseRoute } from '../../hooks/useCloseRoute';
@@ -14,6 +13,8 @@ import {
   validateMeetingValues,
 } from '../../utils/meetingForm';
 import { isSeries } from '../../utils/meetings';
+
+const SERIES_HINT = 'A change here, or to the end date, applies to the whole series.';
 
 const SCOPE_DIALOG = {
   icon: 'repeat',
@@ -61,27 +62,15 @@ export function EditMeeting({ detail }) {
     onSuccess: useCloseRoute(),
   });
   const changes = getChangedFields(initialValues, form.values);
-
-  const footer = (
-    <>
-      {isSeries(detail) && hasSeriesChange(changes) && (
-        <Notice
-          icon="repeat"
-          message="Changing how a meeting repeats applies to the whole series."
-        />
-      )}
-      {detail.meeting.participants.length > 1 && hasScheduleChange(changes) && (
-        <NotifyCheckbox
-          subtitle="Tell the other participants if a coming meeting changes"
-          {...form.getFieldProps('notify')}
-        />
-      )}
-    </>
-  );
+  const canNotify = detail.meeting.participants.length > 1 && hasScheduleChange(changes);
 
   return (
-    <FormSheet title="Edit meeting" form={form} footer={footer}>
-      <MeetingFields form={form} />
+    <FormSheet
+      title="Edit meeting"
+      form={form}
+      footer={canNotify && <NotifyCheckbox {...form.getFieldProps('notify')} />}
+    >
+      <MeetingFields form={form} repeatHint={isSeries(detail) && SERIES_HINT} />
     </FormSheet>
   );
 }

@@ -101,7 +101,7 @@ function CodeStep({ signIn }) {
 
 /** Renders outside the navigator, so that the URL of a deep link survives signing in. */
 export function SignIn({ endReason }) {
-  const signIn = useSignIn({ wasSharedDevice: endReason === 'idle' });
+  const signIn = useSignIn();
   useEffect(() => setPageTitle('Sign in · Vestry'), []);
   if (signIn.email) return <CodeStep signIn={signIn} />;
   return <EmailStep signIn={signIn} endReason={endReason} />;

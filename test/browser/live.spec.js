@@ -1,4 +1,4 @@
-import { getStatusPattern } from './support/consoleMonitor.js';
+import { getStatusPattern, NETWORK_FAILURE } from './support/consoleMonitor.js';
 import { dragOverItem } from './support/drag.js';
 import { expect, test } from './support/fixtures.js';
 import {
@@ -71,6 +71,25 @@ test('a live update does not disturb a drag', async ({ page, ruth, sam }) => {
 
   await expectAgenda(page, ['C', 'A', 'B', 'D']);
   await expect.poll(() => ruth.getAgendaTitles(meeting)).toEqual(['C', 'A', 'B', 'D']);
+});
+
+test('the app catches up after a lost connection', async ({
+  page,
+  context,
+  consoleMonitor,
+  ruth,
+}) => {
+  consoleMonitor.allowErrors(NETWORK_FAILURE);
+  const meeting = await ruth.createMeeting({ agenda: ['Rota'] });
+  await openApp(page, ruth, meeting.path);
+  await expectAgenda(page, ['Rota']);
+  await context.setOffline(true);
+  await expect(getText(page, "You're offline")).toBeVisible();
+
+  await ruth.addAgendaItems(meeting, ['Roof']);
+  await context.setOffline(false);
+
+  await expectAgenda(page, ['Rota', 'Roof']);
 });
 
 test('a removed participant’s open meeting changes to "No access"', async ({

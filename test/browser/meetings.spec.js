@@ -49,6 +49,32 @@ test('a new recurrence applies to the whole series without asking', async ({
   await expect(getButton(page, 'Next occurrence, 23 Mar')).toBeVisible();
 });
 
+test('a double click on "+" leaves the editor open', async ({ page, ruth }) => {
+  await openApp(page, ruth);
+
+  await getButton(page, 'New meeting').dblclick();
+
+  await getField(page, 'Title').fill('Council');
+  await expect(getDialog(page, 'New meeting')).toBeVisible();
+});
+
+test('abandoned edits are marked when they are restored, and can be discarded', async ({
+  page,
+  ruth,
+}) => {
+  const meeting = await ruth.createMeeting();
+  await openApp(page, ruth, meeting.path);
+  await chooseFromMeetingMenu(page, 'Edit');
+  await getField(page, 'Date').fill('2027-03-20');
+  await page.goBack();
+
+  await chooseFromMeetingMenu(page, 'Edit');
+
+  await expect(getField(page, 'Date')).toHaveValue('2027-03-20');
+  await pressButton(page, 'Discard');
+  await expect(getField(page, 'Date')).toHaveValue('2027-03-09');
+});
+
 test('a monthly meeting can be on the second Tuesday', async ({ page, ruth }) => {
   await openApp(page, ruth, '/new-meeting');
   await getField(page, 'Title').fill('Council');

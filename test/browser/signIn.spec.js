@@ -92,6 +92,15 @@ test('an expired session returns to the same screen with the form kept', async (
   await expect(page).toHaveURL(meeting.path);
 });
 
+test('a shared computer stays marked as shared for the next person', async ({ page }) => {
+  await page.goto('/');
+
+  await getCheckbox(page, /This is a shared computer/).click();
+  await page.reload();
+
+  await expect(getCheckbox(page, /This is a shared computer/)).toBeChecked();
+});
+
 test('a shared computer signs out after 15 idle minutes', async ({ page, smtp, ruth }) => {
   const meeting = await ruth.createMeeting();
   await page.goto(meeting.path);
