@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { SWRConfig } from 'swr';
 import { WorkspaceContext } from '../context/stores';
 import { useFeedback } from '../hooks/useStores';
@@ -12,19 +13,30 @@ function SyncRunner() {
 export function WorkspaceProvider({ workspace, children }) {
   const feedback = useFeedback();
   const { cache, sync } = workspace;
+  const failedKeyRef = useRef(null);
+
+  // The banner of a failed write is never replaced, because its Retry repeats that write.
+  function showReadError(error, key) {
+    if (!error.isTransient || error.isOffline || feedback.getState().error) return;
+    failedKeyRef.current = key;
+    feedback.showError(error.message, sync.revalidateAll);
+  }
+
+  async function fetchKey(key) {
+    const data = await sync.fetchKey(key);
+    const showsReadError = feedback.getState().error?.retry === sync.revalidateAll;
+    if (showsReadError && key === failedKeyRef.current) feedback.dismissError();
+    return data;
+  }
 
   const swrConfig = {
     provider: () => cache,
-    fetcher: sync.fetchKey,
+    fetcher: fetchKey,
     // useSync revalidates on resume and reconnect, on native platforms as well as the web.
     revalidateOnFocus: false,
     revalidateOnReconnect: false,
     shouldRetryOnError: (error) => error.isTransient,
-    onError(error) {
-      if (error.isTransient && !error.isOffline) {
-        feedback.showError(error.message, sync.revalidateAll);
-      }
-    },
+    onError: showReadError,
   };
 
   return (

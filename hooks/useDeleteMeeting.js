@@ -1,5 +1,5 @@
 import { formatCount } from '../domain/text';
-import { isUpcoming } from '../utils/dates';
+import { formatMediumDate, isUpcoming } from '../utils/dates';
 import { isSeries } from '../utils/meetings';
 import { useCloseRoute } from './useCloseRoute';
 import { useMutation } from './useMutation';
@@ -55,7 +55,7 @@ export function useDeleteMeeting(detail) {
       feedback.showToast('Meeting cancelled', undoDeletion);
     } else {
       await api.cancelOccurrence(id, { notify, following: true });
-      feedback.showToast('The series now ends before this date');
+      feedback.showToast(`Deleted from ${formatMediumDate(detail.startAt)} onwards`);
     }
     closeRoute();
   });

@@ -14,6 +14,11 @@ import {
 } from './support/screens.js';
 
 const MEETINGS_URL = '**/api/meetings';
+const OCCURRENCES_URL = /\/api\/occurrences\?/;
+const BUSY_RESPONSE = {
+  status: 503,
+  json: { error: { code: 'storage_busy', message: 'The server is busy' } },
+};
 
 async function listMeetingTitles(apiUser) {
   const range = 'from=2027-03-01T00:00:00Z&to=2027-04-01T00:00:00Z';
@@ -43,8 +48,7 @@ test.describe('saving a new meeting', () => {
     consoleMonitor,
   }) => {
     consoleMonitor.allowErrors(getStatusPattern(503));
-    const error = { code: 'storage_busy', message: 'The server is busy' };
-    await replaceNextResponse(page, MEETINGS_URL, { status: 503, json: { error } });
+    await replaceNextResponse(page, MEETINGS_URL, BUSY_RESPONSE);
 
     await pressButton(page, 'Save');
 
@@ -53,6 +57,25 @@ test.describe('saving a new meeting', () => {
     await pressButton(page, 'Dismiss');
     await expect(page.getByRole('alert')).toBeHidden();
     await expect(getField(page, 'Title')).toHaveValue('Worship');
+  });
+
+  test('is repeated by Retry even if a read has failed since', async ({
+    page,
+    consoleMonitor,
+    ruth,
+  }) => {
+    consoleMonitor.allowErrors(getStatusPattern(503));
+    await replaceNextResponse(page, MEETINGS_URL, BUSY_RESPONSE);
+    await pressButton(page, 'Save');
+    await expect(getButton(page, 'Retry')).toBeVisible();
+    const failedRead = page.waitForResponse((response) => response.status() === 503);
+    await replaceNextResponse(page, OCCURRENCES_URL, BUSY_RESPONSE);
+    await ruth.createMeeting();
+    await (await failedRead).finished();
+
+    await pressButton(page, 'Retry');
+
+    await expect(getHeading(page, 'Worship')).toBeVisible();
   });
 
   test('P2 makes one meeting if Save is pressed twice', async ({ page, ruth }) => {
@@ -106,6 +129,23 @@ test('inviting and searching say that they are offline', async ({
   await expect(getText(page, "You're offline")).toBeVisible();
 });
 
+test('the banner of a failed read goes once that read succeeds', async ({
+  page,
+  consoleMonitor,
+  ruth,
+}) => {
+  consoleMonitor.allowErrors(getStatusPattern(503));
+  await page.route(OCCURRENCES_URL, (route) => route.fulfill(BUSY_RESPONSE));
+  await openApp(page, ruth);
+  await expect(page.getByRole('alert')).toHaveText('The server is busy');
+
+  await page.unrouteAll();
+  await ruth.createMeeting();
+
+  await expect(getRow(page, 'Staff meeting')).toBeVisible();
+  await expect(page.getByRole('alert')).toBeHidden();
+});
+
 test('an unknown address leads back to Today', async ({ page, ruth }) => {
   await openApp(page, ruth, '/no/such/page');
 
@@ -122,7 +162,7 @@ test('the crash screen recovers from cached data that cannot be rendered', async
   consoleMonitor.allowErrors(/^TypeError/);
   await ruth.createMeeting();
   const malformedList = { json: { occurrences: [null] } };
-  await page.route(/\/api\/occurrences\?/, (route) => route.fulfill(malformedList));
+  await page.route(OCCURRENCES_URL, (route) => route.fulfill(malformedList));
   await openApp(page, ruth);
   await expect(getHeading(page, 'Something went wrong')).toBeVisible();
   await page.unrouteAll();
