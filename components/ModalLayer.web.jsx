@@ -7,8 +7,8 @@ export function ModalLayer({ label, onDismiss, children }) {
   useLayoutEffect(() => {
     const dialog = dialogRef.current;
     dialog.showModal();
-    // React's autoFocus runs before showModal, while the input is still hidden.
-    dialog.querySelector('[data-autofocus]')?.focus();
+    // showModal focuses the backdrop, and React's autoFocus ran while the input was still hidden.
+    (dialog.querySelector('[data-autofocus]') ?? dialog.querySelector('button')).focus();
     return () => dialog.close();
   }, []);
 

@@ -8,6 +8,7 @@ import { Button } from './Button';
 import { ErrorBanner } from './ErrorBanner';
 import { IconButton } from './IconButton';
 import { ModalLayer } from './ModalLayer';
+import { Notice } from './Notice';
 import { Text } from './Text';
 
 /** The frame of a modal route: a bottom sheet on phones, and centred on wider screens. */
@@ -54,7 +55,7 @@ export function Sheet({ title, subtitle, footer, onClose, children }) {
  * A Sheet for a `form` from useForm. It asks for confirmation before discarding edits. `footer`
  * stays visible above the submit button.
  */
-export function FormSheet({ form, submitLabel = 'Save', footer, ...sheetProps }) {
+export function FormSheet({ form, submitLabel = 'Save', footer, children, ...sheetProps }) {
   const navigation = useNavigation();
   const feedback = useFeedback();
 
@@ -82,6 +83,15 @@ export function FormSheet({ form, submitLabel = 'Save', footer, ...sheetProps })
         </>
       }
       {...sheetProps}
-    />
+    >
+      {form.isRestored && (
+        <Notice
+          icon="create-outline"
+          message="You had not saved these changes"
+          action={{ label: 'Discard', onPress: form.discardDraft }}
+        />
+      )}
+      {children}
+    </Sheet>
   );
 }

@@ -9,11 +9,23 @@ import { NotifyCheckbox } from '../../components/NotifyCheckbox';
 import { Sheet } from '../../components/Sheet';
 import { getDisplayName } from '../../domain/recap';
 import { useCloseRoute } from '../../hooks/useCloseRoute';
+import { useInvitationForm } from '../../hooks/useInvitationForm';
 import { usePermission } from '../../hooks/useMeeting';
+import { useFeedback } from '../../hooks/useStores';
 import { getParticipantSubtitle } from '../../utils/labels';
 import { getPendingInvitations, isSeries } from '../../utils/meetings';
 
 const SERIES_MESSAGE = 'Anyone you add will see this meeting’s past occurrences too.';
+
+const UNSENT_DIALOG = {
+  icon: 'mail-outline',
+  title: 'Not invited yet',
+  choices: [
+    { label: 'Invite now', shouldInvite: true },
+    { label: 'Discard', shouldInvite: false, variant: 'danger' },
+  ],
+  cancelLabel: 'Keep editing',
+};
 
 function ParticipantList({ meeting }) {
   return (
@@ -33,28 +45,43 @@ function ParticipantList({ meeting }) {
   );
 }
 
-function ParticipantPicker({ meeting }) {
+function ParticipantsSheet({ onClose, ...sheetProps }) {
+  const doneButton = <Button label="Done" onPress={onClose} />;
+  return <Sheet title="Participants" footer={doneButton} onClose={onClose} {...sheetProps} />;
+}
+
+function ParticipantPicker({ detail, onClose }) {
+  const { meeting } = detail;
+  const feedback = useFeedback();
   const [notify, setNotify] = useState(true);
+  const form = useInvitationForm(meeting, notify);
+
+  async function closePicker() {
+    const addresses = form.values.addresses.trim();
+    if (!addresses || form.isSubmitting) return onClose();
+    const choice = await feedback.showDialog({ ...UNSENT_DIALOG, message: addresses });
+    if (!choice) return;
+    if (choice.shouldInvite) return form.submit();
+    form.discardDraft();
+    onClose();
+  }
+
   return (
-    <>
-      <Invitations meeting={meeting} notify={notify} />
+    <ParticipantsSheet subtitle={isSeries(detail) && SERIES_MESSAGE} onClose={closePicker}>
+      <Invitations meeting={meeting} form={form} />
       <NotifyCheckbox subtitle="Tell each person you add" value={notify} onChange={setNotify} />
       <Directory meeting={meeting} notify={notify} />
-    </>
+    </ParticipantsSheet>
   );
 }
 
 export function Participants({ detail }) {
-  const { meeting } = detail;
-  const canEdit = usePermission(meeting, 'editParticipants');
+  const canEdit = usePermission(detail.meeting, 'editParticipants');
   const closeRoute = useCloseRoute();
+  if (canEdit) return <ParticipantPicker detail={detail} onClose={closeRoute} />;
   return (
-    <Sheet
-      title="Participants"
-      subtitle={canEdit && isSeries(detail) && SERIES_MESSAGE}
-      footer={<Button label="Done" onPress={closeRoute} />}
-    >
-      {canEdit ? <ParticipantPicker meeting={meeting} /> : <ParticipantList meeting={meeting} />}
-    </Sheet>
+    <ParticipantsSheet onClose={closeRoute}>
+      <ParticipantList meeting={detail.meeting} />
+    </ParticipantsSheet>
   );
 }

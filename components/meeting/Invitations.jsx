@@ -1,9 +1,8 @@
 import { View } from 'react-native';
-import { useForm } from '../../hooks/useForm';
 import { useMutation } from '../../hooks/useMutation';
-import { getAddressListError, submitAddresses } from '../../utils/addressList';
 import { joinDetails } from '../../utils/labels';
 import { getPendingInvitations } from '../../utils/meetings';
+import { Announcement } from '../Announcement';
 import { Button } from '../Button';
 import { ListCard } from '../Card';
 import { IconButton } from '../IconButton';
@@ -30,18 +29,9 @@ function InvitationRow({ seriesId, invitation: { id, email, mailError } }) {
   );
 }
 
-/** The "Invite by email" field and the pending invitations of `meeting`. */
-export function Invitations({ meeting, notify }) {
+/** The "Invite by email" field and the pending invitations of `meeting`. See useInvitationForm. */
+export function Invitations({ meeting, form }) {
   const invitations = getPendingInvitations(meeting);
-  const form = useForm({
-    draftName: `invite:${meeting.id}`,
-    initialValues: { addresses: '' },
-    validate: ({ addresses }) => ({ addresses: getAddressListError(addresses) }),
-    onSubmit: (api, { addresses }, formControls) =>
-      submitAddresses(addresses, formControls, ({ email }) =>
-        api.createInvitation(meeting.id, email, { notify }),
-      ),
-  });
 
   return (
     <View className="gap-2.5">
@@ -60,6 +50,11 @@ export function Invitations({ meeting, notify }) {
         isBusy={form.isSubmitting}
         onPress={form.submit}
       />
+      {form.addedEmails.length > 0 && (
+        <Announcement variant="small" tone="done">
+          {`Already on the team, so added straight away: ${form.addedEmails.join(', ')}`}
+        </Announcement>
+      )}
       <View aria-live="polite">
         {invitations.length > 0 && (
           <ListCard>

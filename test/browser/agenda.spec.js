@@ -1,5 +1,5 @@
 import { NETWORK_FAILURE } from './support/consoleMonitor.js';
-import { getDragHandle } from './support/drag.js';
+import { getDragHandle, waitForDragHandles } from './support/drag.js';
 import { expect, test } from './support/fixtures.js';
 import { delayNextResponse, dropNextResponse } from './support/network.js';
 import {
@@ -21,6 +21,7 @@ test.describe('the organiser', () => {
   test.beforeEach(async ({ page, ruth }) => {
     meeting = await ruth.createMeeting({ recurrence: 'weekly', agenda: ['Rota', 'Budget'] });
     await openApp(page, ruth, meeting.path);
+    await waitForDragHandles(page);
   });
 
   async function expectSavedAgenda(page, apiUser, expectedTitles) {

@@ -1,3 +1,4 @@
+import { waitForDragHandles } from './support/drag.js';
 import { expect, test } from './support/fixtures.js';
 import {
   chooseFromMeetingMenu,
@@ -38,6 +39,7 @@ test('an outcome is labelled as shared, and search opens its date', async ({ pag
   await ruth.addAgendaItems(meeting, ['Roof'], { repeats: true });
   const nextWeek = await ruth.getNextOccurrence(meeting);
   await openApp(page, ruth, nextWeek.path);
+  await waitForDragHandles(page);
 
   await chooseFromRowMenu(page, 'Roof', 'Add outcome');
   await getField(page, 'What was decided?').fill('Get three quotes');

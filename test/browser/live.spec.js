@@ -1,5 +1,5 @@
 import { getStatusPattern, NETWORK_FAILURE } from './support/consoleMonitor.js';
-import { dragOverItem } from './support/drag.js';
+import { dragOverItem, waitForDragHandles } from './support/drag.js';
 import { expect, test } from './support/fixtures.js';
 import {
   chooseFromMeetingMenu,
@@ -26,6 +26,7 @@ test('a tick, new item, reorder and move appear in another participant’s brows
   await openApp(samPage, sam, meeting.path);
   await openApp(page, ruth, meeting.path);
   await expectAgenda(samPage, ['Rota']);
+  await waitForDragHandles(page);
 
   await getCheckbox(page, 'Rota').click();
   await expect(getCheckbox(samPage, 'Rota')).toBeChecked();

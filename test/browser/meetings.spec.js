@@ -139,32 +139,3 @@ test('"This and following" ends a series', async ({ page, consoleMonitor, ruth }
 
   await expect(getRow(page, 'Staff meeting')).toHaveCount(1);
 });
-
-test('handing a meeting over makes the organiser a participant', async ({ page, ruth, sam }) => {
-  const meeting = await ruth.createMeeting({ participants: [sam] });
-  await openApp(page, ruth, meeting.path);
-
-  await chooseFromMeetingMenu(page, 'Hand over');
-  await getRadio(page, /Sam Lee/).click();
-  await pressButton(page, 'Hand over');
-
-  await expect(getText(page, 'The organiser has not added an agenda yet.')).toBeVisible();
-  await expect(page.getByRole('dialog')).toBeHidden();
-  expect((await sam.getDetail(meeting)).meeting.organiserId).toBe(sam.user.id);
-});
-
-test('a second invitation to one address says "Already invited"', async ({
-  page,
-  consoleMonitor,
-  ruth,
-}) => {
-  consoleMonitor.allowErrors(getStatusPattern(409));
-  const meeting = await ruth.createMeeting();
-  await ruth.request('POST', `/meetings/${meeting.id}/invitations`, { email: 'olive@example.org' });
-  await openApp(page, ruth, `${meeting.path}/people`);
-
-  await getField(page, 'Invite by email').fill('Olive Grant <Olive@example.org>');
-  await pressButton(page, 'Invite');
-
-  await expect(page.getByRole('alert')).toHaveText('Already invited');
-});

@@ -3,6 +3,7 @@ import { cpSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { WEB_ROOT } from './support/build.js';
 import { NETWORK_FAILURE } from './support/consoleMonitor.js';
+import { waitForDragHandles } from './support/drag.js';
 import { expect, test } from './support/fixtures.js';
 import {
   chooseFromRowMenu,
@@ -59,6 +60,7 @@ test('a meeting never opened before can be held while the server is stopped', as
   const offlinePage = await context.newPage();
   await offlinePage.goto('/');
   await getRow(offlinePage, 'Staff meeting').click();
+  await waitForDragHandles(offlinePage);
   await getCheckbox(offlinePage, 'Rota').click();
   await getNoteField(offlinePage).fill('Ring Joan');
   await chooseFromRowMenu(offlinePage, 'Roof', 'Add outcome');

@@ -5,7 +5,11 @@ const STEP_COUNT = 8;
 export const getDragHandle = (page, title) =>
   page.getByRole('img', { name: `Drag to reorder ${title}`, exact: true });
 
-export async function getCentre(locator) {
+/** The organiser's rows remount when the drag library has loaded, which would interrupt a press. */
+export const waitForDragHandles = (page) =>
+  page.getByRole('img', { name: 'Drag to reorder' }).first().waitFor();
+
+async function getCentre(locator) {
   const { x, y, width, height } = await locator.boundingBox();
   return { x: x + width / 2, y: y + height / 2 };
 }
