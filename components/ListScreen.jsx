@@ -1,17 +1,23 @@
 import { LegendList } from '@legendapp/list/react-native';
+import isEqual from 'lodash/isEqual';
 import { View } from 'react-native';
 import { PageColumn, ScreenFrame, ScreenTop } from './Screen';
 
 const getRowKey = (row) => row.key;
+const areRowsEqual = (a, b) => a.key === b.key && isEqual(a.props, b.props);
 const renderRow = ({ item }) => <PageColumn>{item}</PageColumn>;
 
-/** A Screen for long lists. `rows` are keyed elements, mounted only when near the viewport. */
+/**
+ * A Screen for long lists. `rows` are keyed elements, mounted only when near the viewport. Their
+ * props are compared deeply, so they should be plain data and callbacks.
+ */
 export function ListScreen({ header, rows, floatingButton }) {
   return (
     <ScreenFrame>
       <LegendList
         data={rows}
         keyExtractor={getRowKey}
+        itemsAreEqual={areRowsEqual}
         renderItem={renderRow}
         estimatedItemSize={52}
         recycleItems={false}

@@ -38,6 +38,14 @@ function MyActionItem({ item, today, isFirst, isLast }) {
   );
 }
 
+function CompletedSwitch(props) {
+  return (
+    <View className="-mx-3.5 py-3">
+      <SwitchRow title="Show completed" {...props} />
+    </View>
+  );
+}
+
 const renderItems = (items, today) =>
   items.map((item, index) => (
     <MyActionItem
@@ -93,9 +101,7 @@ export function ActionItems() {
 
   const rows = [
     ...buildOpenRows(openQuery, today),
-    <View key="toggle" className="-mx-3.5 py-3">
-      <SwitchRow title="Show completed" value={showsCompleted} onChange={setShowsCompleted} />
-    </View>,
+    <CompletedSwitch key="switch" value={showsCompleted} onChange={setShowsCompleted} />,
     ...(showsCompleted ? buildDoneRows(doneQuery, today, () => setPageCount(pageCount + 1)) : []),
   ];
 
