@@ -2,6 +2,7 @@ import { getStatusPattern, NETWORK_FAILURE } from './support/consoleMonitor.js';
 import { expect, test } from './support/fixtures.js';
 import { delayNextResponse, dropNextResponse, replaceNextResponse } from './support/network.js';
 import {
+  chooseOption,
   getButton,
   getField,
   getHeading,
@@ -123,6 +124,7 @@ test('inviting and searching say that they are offline', async ({
   await expect(getField(page, 'Invite by email')).toHaveValue('olive@example.org');
 
   await pressButton(page, 'Close');
+  await chooseOption(page, 'Discard');
   await openTab(page, 'Search');
   await getSearchField(page).fill('staff');
   await expect(getHeading(page, 'Search needs a connection')).toBeVisible();
