@@ -9,6 +9,7 @@ import { moveItem } from '../../utils/lists';
 import { useAutoScroll } from './useAutoScroll';
 
 const getKey = (id) => id;
+const RELEASE_TIMEOUT_MS = 100;
 const DROP_SPRING = { damping: 40, mass: 0.3, stiffness: 700, overshootClamping: true };
 
 /**
@@ -25,7 +26,10 @@ function useRemeasureStyle(layoutKey) {
 export function DraggableList({ ids, layoutKey, renderItem, onReorder }) {
   // New data would cancel a drag in progress, so the ids are frozen until it ends.
   const [frozenIds, setFrozenIds] = useState(null);
-  const targetIndexRef = useRef(0);
+  const [resetCount, setResetCount] = useState(0);
+  /** The index that the dragged row would drop at, or null once it is released. */
+  const targetIndexRef = useRef(null);
+  const releaseTimerRef = useRef(null);
   const remeasureStyle = useRemeasureStyle(layoutKey);
   const { listRef, scrollOffset, setAnimatedValues, startAutoScroll, stopAutoScroll } =
     useAutoScroll();
@@ -42,6 +46,7 @@ export function DraggableList({ ids, layoutKey, renderItem, onReorder }) {
   }
 
   function handleDragBegin(index) {
+    clearTimeout(releaseTimerRef.current);
     setTargetIndex(index);
     setFrozenIds(ids);
     startAutoScroll();
@@ -50,7 +55,8 @@ export function DraggableList({ ids, layoutKey, renderItem, onReorder }) {
   // onDragEnd fires only after the drop animation, when the screen may already be closed.
   function handleRelease(fromIndex) {
     stopAutoScroll();
-    commitOrder(fromIndex, targetIndexRef.current);
+    commitOrder(fromIndex, targetIndexRef.current ?? fromIndex);
+    targetIndexRef.current = null;
   }
 
   function handleDragEnd({ from, to }) {
@@ -58,10 +64,30 @@ export function DraggableList({ ids, layoutKey, renderItem, onReorder }) {
     setFrozenIds(null);
   }
 
+  // The list reports no release for a cancelled touch or a one-frame tap. A remount ends that drag.
+  function scheduleReleaseCheck() {
+    // On native platforms the pan gesture cancels the pointer whenever a drag starts moving.
+    if (Platform.OS !== 'web') return;
+    releaseTimerRef.current = setTimeout(() => {
+      if (targetIndexRef.current === null) return;
+      targetIndexRef.current = null;
+      stopAutoScroll();
+      setFrozenIds(null);
+      setResetCount((count) => count + 1);
+    }, RELEASE_TIMEOUT_MS);
+  }
+
   return (
     <GestureHandlerRootView style={remeasureStyle}>
-      <View ref={listRef} collapsable={false} dataSet={{ sortable: true }}>
+      <View
+        ref={listRef}
+        collapsable={false}
+        dataSet={{ sortable: true }}
+        onPointerUp={scheduleReleaseCheck}
+        onPointerCancel={scheduleReleaseCheck}
+      >
         <DraggableFlatList
+          key={resetCount}
           data={data}
           keyExtractor={getKey}
           renderItem={renderItem}

@@ -41,6 +41,8 @@ export function useAutoScroll() {
 
   function startAutoScroll() {
     const { hoverOffset, activeCellSize, touchTranslate } = animatedValuesRef.current;
+    // A swipe that began outside a handle leaves its translation behind.
+    touchTranslate.set(0);
     const origin = page.getOffset() - scrollOffset.get();
 
     function scrollOneFrame(listLeft, listTop) {
