@@ -29,7 +29,7 @@ export function Text({ variant = 'body', tone = 'ink', headingLevel, className =
     <NativeText
       role={headingLevel && 'heading'}
       aria-level={headingLevel}
-      className={`min-w-0 ${VARIANT_CLASSES[variant]} ${TONE_CLASSES[tone]} ${className}`}
+      className={`min-w-0 web:max-w-full ${VARIANT_CLASSES[variant]} ${TONE_CLASSES[tone]} ${className}`}
       {...props}
     />
   );
