@@ -97,6 +97,8 @@ test('a new release is offered, and taking it loses no typing', async ({
   await openApp(page, ruth, meeting.path);
   await waitForServiceWorker(page);
   await getField(page, 'Add agenda item').fill('Unfinished');
+  // Chromium postpones a new worker while the old one handles requests, so the app's timers stop.
+  await page.clock.pauseAt('2027-03-09T08:05:00-06:00');
   await getNoteField(page).fill('Ring');
 
   server.env.WEB_ROOT = testInfo.outputPath('release');
@@ -104,6 +106,7 @@ test('a new release is offered, and taking it loses no typing', async ({
   await server.restart();
   await page.evaluate(() => window.dispatchEvent(new Event('focus')));
   await expect(getText(page, 'A new version of Vestry is ready')).toBeVisible();
+  await page.clock.resume();
   await page.keyboard.type(' Joan');
   await pressButton(page, 'Reload');
 
