@@ -9,9 +9,9 @@ import { invitationRoutes } from './invitations/routes.js';
 import { participantRoutes } from './meetings/participantRoutes.js';
 import { meetingRoutes } from './meetings/routes.js';
 import { noteRoutes } from './notes/routes.js';
-import { recapRoutes } from './notices/routes.js';
 import { occurrenceRoutes } from './occurrences/routes.js';
 import { preferenceRoutes } from './preferences/routes.js';
+import { recapRoutes } from './recap/routes.js';
 import { searchRoutes } from './search/routes.js';
 import { teamRoutes } from './team/routes.js';
 import { templateRoutes } from './templates/routes.js';
@@ -38,9 +38,9 @@ export const routes = [
   ...participantRoutes,
   ...meetingRoutes,
   ...noteRoutes,
-  ...recapRoutes,
   ...occurrenceRoutes,
   ...preferenceRoutes,
+  ...recapRoutes,
   ...searchRoutes,
   ...teamRoutes,
   ...templateRoutes,

@@ -3,7 +3,7 @@ import { describe, test } from 'node:test';
 import set from 'lodash/set.js';
 import { DAY_MS, MINUTE_MS, toIso } from '../../server/time.js';
 import { assertError, assertFieldError } from '../support/assertions.js';
-import { createMeeting } from '../support/meetings.js';
+import { addAgendaItems, createMeeting } from '../support/meetings.js';
 import { ROUTE_CASES, startRouteFixture } from '../support/routeCases.js';
 import { startServerWithMeeting } from '../support/teamFixture.js';
 import { startTestServer } from '../support/testServer.js';
@@ -197,8 +197,12 @@ describe('rates', () => {
   test('a user can cause 1,000 mails a day', async (t) => {
     const server = await startServerWithMeeting(t);
     const { organiser, meeting, clock } = server;
-    const { occurrenceId } = await createFullMeeting(server);
-    await repeatCall(5, () => organiser.post(`/occurrences/${occurrenceId}/recap`));
+    const { id, occurrenceId } = await createFullMeeting(server);
+    await repeatCall(5, async () => {
+      // An unchanged recap would not be sent again.
+      await addAgendaItems(organiser, id, occurrenceId, ['Item']);
+      await organiser.post(`/occurrences/${occurrenceId}/recap`);
+    });
     assertError(await sendInvitation(organiser, meeting, 0), 429, /1,000 a day/);
     clock.advance(DAY_MS);
     assert.ok((await sendInvitation(organiser, meeting, 0)).ok);

@@ -2,12 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { drainMails, getRecipients } from '../support/mail.js';
-import {
-  addAgendaItems,
-  createMeeting,
-  DEFAULT_MEETING,
-  listOccurrences,
-} from '../support/meetings.js';
+import { createMeeting, DEFAULT_MEETING, listOccurrences } from '../support/meetings.js';
 import { startTestServer } from '../support/testServer.js';
 
 /** Ruth organises a weekly meeting with David and Joy. `occurrenceId` is that of 16 March. */
@@ -202,23 +197,4 @@ test('a user added by an administrator gets a welcome mail that names the church
   const [mail] = await drainMails(app);
   assert.equal(mail.to, 'verger@example.org');
   assert.match(mail.text, /Admin has added you\. Vestry is where the staff of St Mark’s/);
-});
-
-test('a recap is mailed to every participant', async (t) => {
-  const { app, ruth, david, joy, occurrenceId } = await setUpParticipants(t);
-  const response = await ruth.send('POST', `/occurrences/${occurrenceId}/recap`);
-  assert.equal(response.status, 202);
-  assert.deepEqual(getRecipients(await drainMails(app)), [david.email, joy.email, ruth.email]);
-});
-
-test('a recap contains the outcomes but not the note of its sender', async (t) => {
-  const { app, ruth, meeting, occurrenceId } = await setUpParticipants(t);
-  const route = `/occurrences/${occurrenceId}`;
-  const [item] = await addAgendaItems(ruth, meeting.id, occurrenceId, ['Boiler']);
-  await ruth.put(`${route}/agenda/${item.id}/outcome`, { text: 'Take the second quote' });
-  await ruth.put(`${route}/note`, { body: 'A pastoral matter', baseVersion: 0 });
-  await ruth.post(`${route}/recap`);
-  const mails = JSON.stringify(await drainMails(app));
-  assert.match(mails, /Take the second quote/);
-  assert.doesNotMatch(mails, /pastoral/);
 });
