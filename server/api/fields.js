@@ -52,13 +52,18 @@ export const email = string('The email address').transform((input, refinement) =
   return z.NEVER;
 });
 
-/** An ISO 8601 instant with an offset, parsed to epoch milliseconds. */
+const IsoInstant = z.union([
+  z.iso.datetime({ offset: true }),
+  z.iso.datetime({ offset: true, precision: z.TimePrecision.Minute }),
+]);
+
+/** An ISO 8601 instant with an offset and optional seconds, parsed to epoch milliseconds. */
 export const instant = (label) =>
-  z.iso
-    .datetime({
-      offset: true,
-      ...createErrorOptions(label, 'a time such as 2027-03-09T09:00:00-06:00'),
-    })
+  z
+    .custom(
+      (input) => IsoInstant.safeParse(input).success,
+      createErrorOptions(label, 'a time such as 2027-03-09T09:00:00-06:00'),
+    )
     .check(createYearRangeCheck(label))
     .transform((iso) => Date.parse(iso));
 

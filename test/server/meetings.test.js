@@ -14,6 +14,11 @@ describe('POST /meetings', () => {
     assert.deepEqual(getNames(meeting), ['Ruth', 'Paul']);
   });
 
+  test('accepts a start without seconds', async (t) => {
+    const { meeting } = await setUpMeeting(t, { startAt: '2027-03-02T09:00-06:00' });
+    assert.equal(meeting.startAt, '2027-03-02T15:00:00.000Z');
+  });
+
   test('P2 a repeated request returns the stored meeting', async (t) => {
     const fields = { id: randomUUID(), recurrence: 'none' };
     const { organiser, meeting, getSchedule } = await setUpMeeting(t, fields);
