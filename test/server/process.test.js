@@ -1,10 +1,11 @@
 import assert from 'node:assert/strict';
 import { once } from 'node:events';
-import { cpSync, readdirSync, readFileSync, statSync, symlinkSync } from 'node:fs';
+import { chmodSync, cpSync, readdirSync, readFileSync, statSync, symlinkSync } from 'node:fs';
 import http from 'node:http';
 import path from 'node:path';
 import { test } from 'node:test';
 import Database from 'better-sqlite3';
+import { openDatabase } from '../../server/db/open.js';
 import { connectLive } from '../support/live.js';
 import { ADMIN_EMAIL, PROJECT_ROOT, spawnScript, startTestProcess } from '../support/process.js';
 import { createTemporaryDirectory } from '../support/temporaryDirectory.js';
@@ -73,6 +74,14 @@ test('the database, its WAL and its backups are accessible only to their owner',
   assert.match(names.join(), /vestry\.db-wal/);
   assert.match(names.join(), /manual\.db/);
   assert.deepEqual(names.filter(isShared), []);
+});
+
+test('opening a world-readable database restricts it to its owner', (t) => {
+  const file = path.join(createTemporaryDirectory(t), 'vestry.db');
+  openDatabase(file).close();
+  chmodSync(file, 0o644);
+  openDatabase(file).close();
+  assert.equal(statSync(file).mode & 0o777, 0o600);
 });
 
 test('a database from a newer release stops the start and is not modified', async (t) => {
