@@ -23,31 +23,31 @@ export const listParticipants = (context, seriesId) =>
     )
     .map((row) => toUser(context, row));
 
-/** Throws a 400 if one more participant would exceed the limit. */
-export function assertParticipantCapacity(context, seriesId) {
-  if (listParticipantIds(context, seriesId).length >= LIMITS.participants) {
-    throw new ValidationError({ participants: PARTICIPANT_LIMIT_MESSAGE });
-  }
-}
-
-/** Returns false if `userId` is already a participant. Does not check the participant limit. */
+/** Does nothing if `userId` is already a participant. Does not check the participant limit. */
 export function addParticipant({ db, now, emit }, seriesId, userId) {
   const { changes } = db.run(
     `INSERT INTO participants (seriesId, userId, addedAt) VALUES (:seriesId, :userId, :now)
      ON CONFLICT DO NOTHING`,
     { seriesId, userId, now },
   );
-  if (changes === 0) return false;
+  if (changes === 0) return;
   emit('participantAdded', { seriesId, userId });
   emit('meetingChanged', { seriesId });
-  return true;
+}
+
+/** Like `addParticipant`, but throws a 400 if `userId` would exceed the participant limit. */
+export function addParticipantWithinLimit(context, seriesId, userId) {
+  const participantIds = listParticipantIds(context, seriesId);
+  if (participantIds.length >= LIMITS.participants && !participantIds.includes(userId)) {
+    throw new ValidationError({ participants: PARTICIPANT_LIMIT_MESSAGE });
+  }
+  addParticipant(context, seriesId, userId);
 }
 
 /** Keeps the user's notes and action items. */
 export function removeParticipant({ db, emit }, seriesId, userId) {
   const sql = 'DELETE FROM participants WHERE userId = ? AND seriesId = ?';
   if (db.run(sql, userId, seriesId).changes === 0) return;
-  emit('participantRemoved', { seriesId, userId });
   emit('meetingChanged', { seriesId, userIds: [userId] });
 }
 

@@ -1,10 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { LIMITS } from '../../domain/limits.js';
-import {
-  addParticipant,
-  assertParticipantCapacity,
-  isParticipant,
-} from '../access/participants.js';
+import { addParticipant, addParticipantWithinLimit } from '../access/participants.js';
 import { ConflictError, IdConflictError, NotFoundError, ValidationError } from '../api/errors.js';
 import { consumeQuota } from '../users/quotas.js';
 import { findActiveUser, isDeactivated } from '../users/users.js';
@@ -43,8 +39,7 @@ export function inviteAddress(context, seriesId, { id = randomUUID(), email }) {
 
   const invitee = findActiveUser(context, email);
   if (invitee) {
-    if (!isParticipant(context, seriesId, invitee.id)) assertParticipantCapacity(context, seriesId);
-    addParticipant(context, seriesId, invitee.id);
+    addParticipantWithinLimit(context, seriesId, invitee.id);
     return 'added';
   }
 

@@ -1,8 +1,7 @@
 import { z } from 'zod';
 import { createSeriesGuard } from '../access/guards.js';
 import {
-  addParticipant,
-  assertParticipantCapacity,
+  addParticipantWithinLimit,
   isParticipant,
   removeParticipant,
   setOrganiser,
@@ -21,9 +20,7 @@ export const participantRoutes = [
     handle(context) {
       const { id: seriesId, userId } = context.params;
       if (!findUser(context, userId)?.active) throw new NotFoundError('person');
-      if (isParticipant(context, seriesId, userId)) return;
-      assertParticipantCapacity(context, seriesId);
-      addParticipant(context, seriesId, userId);
+      addParticipantWithinLimit(context, seriesId, userId);
     },
   },
   {
