@@ -147,7 +147,7 @@ function editSeries(context, series, edited, changes) {
     const [before, after] = hasStarted(context, edited)
       ? [upcomingBefore ?? edited, findUpcoming() ?? editedAfter]
       : [edited, editedAfter];
-    emit('meetingMoved', { series, scope: 'all', before, after, recurrenceChanged: true });
+    emit('recurrenceChanged', { series, before, after });
   } else if (move && move.before.startAt !== move.after.startAt) {
     emit('meetingMoved', { series, scope: 'all', ...move });
   } else if (!isRecurring(series) && edited.startAt !== editedAfter.startAt) {

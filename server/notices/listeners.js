@@ -65,8 +65,7 @@ function notifyOfRecurrenceChange({ series, before, after }, context) {
   }
 }
 
-function notifyOfMove({ series, scope, before, after, recurrenceChanged }, context) {
-  if (recurrenceChanged) return notifyOfRecurrenceChange({ series, before, after }, context);
+function notifyOfMove({ series, scope, before, after }, context) {
   if (after.cancelled || (hasEnded(context, before) && hasEnded(context, after))) return;
   const meeting = { series, occurrence: after, isWholeSeries: scope === 'all' };
   notifyParticipants(context, 'move', series, buildMovedDocument(context, meeting, before.startAt));
@@ -96,6 +95,7 @@ function enqueueWelcome({ user: { email } }, context) {
 /** Listeners, by event name, that run only for a signed-in request with `?notify=true`. */
 const OPT_IN_LISTENERS = {
   meetingMoved: notifyOfMove,
+  recurrenceChanged: notifyOfRecurrenceChange,
   participantAdded: notifyNewParticipant,
   actionItemAssigned: notifyAssignee,
   occurrenceCancelled: notifyOfCancellation,

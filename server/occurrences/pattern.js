@@ -18,7 +18,7 @@ function addMonthsToAnchor({ anchorWallTime, monthlyBy }, monthCount) {
   return addMonthsByWeekday(anchorWallTime, monthCount, weekIndex);
 }
 
-export function getSlotWallTime(series, slot) {
+function getSlotWallTime(series, slot) {
   const stepCount = slot - series.anchorSlot;
   const intervalMs = INTERVAL_MS[series.recurrence];
   if (intervalMs) return series.anchorWallTime + stepCount * intervalMs;

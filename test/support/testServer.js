@@ -5,6 +5,7 @@ import { Agent } from 'node:http';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import supertest from 'supertest';
+import { findSignInCode } from '../../dev/apiClient.js';
 import { createServer } from '../../server/createServer.js';
 import { openDatabase } from '../../server/db/open.js';
 import { createLog } from '../../server/log.js';
@@ -77,8 +78,7 @@ export async function startTestServer(t, options = {}) {
   async function requestCode(email) {
     const initialMailCount = mails.length;
     await anonymousClient.post('/auth/code', { email });
-    const codes = mails.slice(initialMailCount).map(({ text }) => /^\d{8}$/m.exec(text)?.[0]);
-    return codes.find(Boolean);
+    return mails.slice(initialMailCount).map(findSignInCode).find(Boolean);
   }
 
   /** Signs in with a mailed code. Resolves to the User merged with an API client. */
