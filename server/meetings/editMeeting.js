@@ -154,6 +154,9 @@ function editSeries(context, series, edited, changes) {
     emit('meetingMoved', { series, scope: 'this', before: edited, after: editedAfter });
   } else if (firstRemoved) {
     emit('occurrenceCancelled', { series, occurrence: firstRemoved, following: true });
+  } else if (editedAfter.location !== edited.location) {
+    const scope = isRecurring(series) ? 'all' : 'this';
+    emit('locationChanged', { series, scope, occurrence: findCurrentOccurrence(context, series) });
   }
   return getKeptTime(editedAfter, changes, move?.after ?? findUpcoming());
 }
@@ -184,9 +187,11 @@ export function editMeeting(context, series, changes) {
   if (scope === 'all') return editSeries(context, series, edited, changes);
 
   editOccurrence(context, series, edited, changes);
-  if (isChanged(changes.startAt, edited.startAt)) {
-    const after = findOccurrence(context, series, edited.id);
+  const after = findOccurrence(context, series, edited.id);
+  if (after.startAt !== edited.startAt) {
     context.emit('meetingMoved', { series, scope, before: edited, after });
+  } else if (after.location !== edited.location) {
+    context.emit('locationChanged', { series, scope, occurrence: after });
   }
   return null;
 }

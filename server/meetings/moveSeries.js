@@ -3,12 +3,7 @@ import { ValidationError } from '../api/errors.js';
 import { formatDateTime } from '../occurrences/format.js';
 import { isLastWeekdayOfMonth } from '../occurrences/months.js';
 import { hasStarted, saveOccurrence } from '../occurrences/occurrences.js';
-import {
-  getLastSlot,
-  getSlotDate,
-  getSlotFrom,
-  getSlotStart,
-} from '../occurrences/pattern.js';
+import { getLastSlot, getSlotDate, getSlotFrom, getSlotStart } from '../occurrences/pattern.js';
 import {
   compareOccurrences,
   findVirtualAfter,

@@ -78,6 +78,16 @@ export function buildMovedDocument(context, meeting, previousStartAt) {
   });
 }
 
+export function buildLocationChangedDocument(context, meeting) {
+  const { location } = meeting.isWholeSeries ? meeting.series : meeting.occurrence;
+  const target = meeting.isWholeSeries ? 'these meetings' : 'this meeting';
+  const change = location ? `moved ${target} to ${location}` : `removed the location of ${target}`;
+  return buildMeetingNotice(context, meeting, {
+    eyebrow: 'New location',
+    paragraphs: [`${getDisplayName(context.user)} has ${change}.`],
+  });
+}
+
 export const buildRecurrenceChangedDocument = (context, meeting) =>
   buildMeetingNotice(context, meeting, {
     eyebrow: 'New dates',

@@ -10,6 +10,7 @@ import {
   buildCancelledDocument,
   buildDeletedDocument,
   buildInvitationDocument,
+  buildLocationChangedDocument,
   buildMovedDocument,
   buildParticipantAddedDocument,
   buildRecurrenceChangedDocument,
@@ -71,6 +72,12 @@ function notifyOfMove({ series, scope, before, after }, context) {
   notifyParticipants(context, 'move', series, buildMovedDocument(context, meeting, before.startAt));
 }
 
+function notifyOfLocationChange({ series, scope, occurrence }, context) {
+  if (occurrence.cancelled || hasEnded(context, occurrence)) return;
+  const meeting = { series, occurrence, isWholeSeries: scope === 'all' };
+  notifyParticipants(context, 'move', series, buildLocationChangedDocument(context, meeting));
+}
+
 function notifyNewParticipant({ seriesId, userId }, context) {
   const document = buildParticipantAddedDocument(context, loadMeeting(context, seriesId));
   notifyUsers(context, 'participant', [findUser(context, userId)], document);
@@ -95,6 +102,7 @@ function enqueueWelcome({ user: { email } }, context) {
 /** Listeners, by event name, that run only for a signed-in request with `?notify=true`. */
 const OPT_IN_LISTENERS = {
   meetingMoved: notifyOfMove,
+  locationChanged: notifyOfLocationChange,
   recurrenceChanged: notifyOfRecurrenceChange,
   participantAdded: notifyNewParticipant,
   actionItemAssigned: notifyAssignee,

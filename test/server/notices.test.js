@@ -55,6 +55,20 @@ for (const [name, performAction] of Object.entries(MEETING_ACTIONS)) {
   });
 }
 
+for (const scope of ['this', 'all']) {
+  test(`a location change with scope ${scope} mails the new location`, async (t) => {
+    const { app, ruth, meeting, occurrenceId } = await setUpParticipants(t);
+    await ruth.put(`/meetings/${meeting.id}?notify=true`, {
+      scope,
+      occurrenceId,
+      location: 'Crypt',
+    });
+    const mails = await drainMails(app);
+    assert.equal(mails.length, 2);
+    assert.match(mails[0].text, /Ruth has moved (this meeting|these meetings) to Crypt\./);
+  });
+}
+
 const moveOccurrence = MEETING_ACTIONS['moving one occurrence'];
 
 test('notify=false mails nobody', async (t) => {
