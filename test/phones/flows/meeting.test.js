@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { printAsync } from 'expo-print';
 import { colorScheme } from 'nativewind';
+import { Platform } from 'react-native';
 import { PALETTE } from '../../../domain/palette';
 import {
   chooseFromMeetingMenu,
@@ -48,15 +49,17 @@ describe('the agenda', () => {
     expect(await fetchAgendaTitles()).toEqual(['Prayer', 'Roof', 'Budget']);
   });
 
-  test('stops the page from scrolling while a drag handle is held', () => {
-    const countScrollableViews = () =>
-      screen.UNSAFE_root.findAll(
-        ({ type, props }) => type === 'RCTScrollView' && props.scrollEnabled !== false,
-      ).length;
-    const initialCount = countScrollableViews();
-    fireEvent(screen.getByLabelText('Drag to reorder Roof'), 'pressIn');
-    expect(countScrollableViews()).toBe(initialCount - 1);
-  });
+  if (Platform.OS === 'android') {
+    test('stops the page from scrolling while a drag handle is held', () => {
+      const countScrollableViews = () =>
+        screen.UNSAFE_root.findAll(
+          ({ type, props }) => type === 'RCTScrollView' && props.scrollEnabled !== false,
+        ).length;
+      const initialCount = countScrollableViews();
+      fireEvent(screen.getByLabelText('Drag to reorder Roof'), 'pressIn');
+      expect(countScrollableViews()).toBe(initialCount - 1);
+    });
+  }
 
   test("shows another participant's tick live", async () => {
     await phone.sam.api.setAgendaItemDone(phone.occurrenceId, phone.itemIds.Roof, true);

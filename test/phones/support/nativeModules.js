@@ -1,5 +1,5 @@
 /** Replaces the native modules that jest-expo does not implement. */
-import { NativeModules, UIManager } from 'react-native';
+import { NativeModules, Platform, UIManager } from 'react-native';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -47,3 +47,7 @@ for (const name of ['Date', 'Time', 'MaterialDate', 'MaterialTime']) {
 }
 
 UIManager.getViewManagerConfig = (name) => (name === 'RNSScreen' ? {} : undefined);
+
+// Reanimated is a third of the compilation time, so only the Android project loads the drag list.
+// On iOS, the agenda renders as it does until that chunk has loaded.
+if (Platform.OS === 'ios') jest.doMock('../../../components/sortable/DraggableList', () => ({}));
