@@ -16,6 +16,8 @@ export const RECURRENCE_OPTIONS = [
 ];
 
 const SERIES_FIELDS = ['recurrence', 'monthlyBy', 'recurrenceUntil'];
+/** The fields whose change the server can mail to the participants. */
+const SCHEDULE_FIELDS = ['startAt', 'location', ...SERIES_FIELDS];
 const ORDINALS = ['first', 'second', 'third', 'fourth'];
 
 /** Defaults to the next full hour today, or to 10:00 on any other `day`. */
@@ -111,4 +113,4 @@ export function getChangedFields(initialValues, values) {
 }
 
 export const hasSeriesChange = (changes) => SERIES_FIELDS.some((field) => field in changes);
-export const hasScheduleChange = (changes) => Object.keys(changes).some((key) => key !== 'title');
+export const hasScheduleChange = (changes) => SCHEDULE_FIELDS.some((field) => field in changes);
