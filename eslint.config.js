@@ -18,7 +18,7 @@ const zones = [
   {
     target: ['index.js', ...APP_LAYERS, 'server', 'scripts'],
     from: ['dev', 'test'],
-    message: 'Stand-ins are handed in by dev/ and test/.',
+    message: 'Test doubles are injected by dev/ and test/.',
   },
 ];
 
@@ -33,6 +33,7 @@ export default defineConfig([
       'import/no-restricted-paths': ['error', { zones }],
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
+      'no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
       'prefer-const': 'error',
     },
   },

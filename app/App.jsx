@@ -9,8 +9,8 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
-import { CrashBoundary } from '../components/CrashBoundary';
 import { ICON_FONT } from '../components/Icon';
+import { CrashBoundary } from '../components/status/CrashBoundary';
 import { StoresContext } from '../context/stores';
 import { useStores } from '../hooks/useStores';
 import { Navigation } from './Navigation';
@@ -28,9 +28,8 @@ const FONTS = {
 
 SplashScreen.preventAutoHideAsync();
 
-function SessionRouter() {
+function SessionRouter({ savedNavigation }) {
   const { user, workspace, endReason } = useStore(useStores().session);
-  const [savedNavigation] = useState(createSavedNavigation);
   const hasSignedOut = !workspace && endReason === 'signOut';
 
   useEffect(() => {
@@ -46,7 +45,7 @@ function SessionRouter() {
 }
 
 /** A cached response that crashes a screen would do so on every restart. Offline it is kept. */
-function dropLoadedResponses({ session, connection }) {
+function evictLoadedCacheEntries({ session, connection }) {
   const cache = session.getState().workspace?.cache;
   if (!cache || connection.getState().isOffline) return;
   for (const key of cache.keys()) cache.delete(key);
@@ -54,6 +53,7 @@ function dropLoadedResponses({ session, connection }) {
 
 export function App({ stores }) {
   const [areFontsLoaded, fontError] = useFonts(FONTS);
+  const [savedNavigation] = useState(createSavedNavigation);
   const isRestored = useStore(stores.session, (state) => state.isRestored);
   const isReady = isRestored && (areFontsLoaded || Boolean(fontError));
 
@@ -61,12 +61,17 @@ export function App({ stores }) {
     if (isReady) SplashScreen.hide();
   }, [isReady]);
 
+  function handleCrash() {
+    evictLoadedCacheEntries(stores);
+    savedNavigation.resetToToday();
+  }
+
   return (
     <StoresContext value={stores}>
       <SafeAreaProvider>
         <StatusBar style="auto" />
-        <CrashBoundary onCrash={() => dropLoadedResponses(stores)}>
-          {isReady && <SessionRouter />}
+        <CrashBoundary onCrash={handleCrash}>
+          {isReady && <SessionRouter savedNavigation={savedNavigation} />}
         </CrashBoundary>
       </SafeAreaProvider>
     </StoresContext>

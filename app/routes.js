@@ -22,51 +22,115 @@ import { Team } from './screens/Team';
 import { TemplateEditor } from './screens/TemplateEditor';
 import { withDetail } from './withDetail';
 
-const createRoute = (name, component, path, title, icon) => ({
-  name,
-  component,
-  path,
-  title,
-  icon,
-});
-
-/** A sheet over Meeting. Its component receives the Detail if the user has `permission`. */
-const createMeetingSheet = (name, component, subpath, title, permission) =>
-  createRoute(
-    name,
-    withDetail(component, { title, permission }),
-    `meetings/:occurrenceId/${subpath}`,
-    title,
-  );
-
 export const TAB_ROUTES = [
-  createRoute('Today', Today, '', 'Today', 'sunny'),
-  createRoute('Calendar', Calendar, 'calendar', 'Calendar', 'calendar'),
-  createRoute('ActionItems', ActionItems, 'action-items', 'Action Items', 'checkbox'),
-  createRoute('Search', Search, 'search', 'Search', 'search'),
-  createRoute('Templates', Templates, 'templates', 'Templates', 'copy'),
+  { name: 'Today', component: Today, path: '', title: 'Today', icon: 'sunny' },
+  { name: 'Calendar', component: Calendar, path: 'calendar', title: 'Calendar', icon: 'calendar' },
+  {
+    name: 'ActionItems',
+    component: ActionItems,
+    path: 'action-items',
+    title: 'Action Items',
+    icon: 'checkbox',
+  },
+  { name: 'Search', component: Search, path: 'search', title: 'Search', icon: 'search' },
+  { name: 'Templates', component: Templates, path: 'templates', title: 'Templates', icon: 'copy' },
 ];
 
 export const PAGE_ROUTES = [
-  createRoute('Meeting', Meeting, 'meetings/:occurrenceId', 'Meeting'),
-  createRoute('Account', Account, 'account', 'Account'),
-  createRoute('Team', Team, 'account/team', 'Team'),
-  createRoute('DeletedMeetings', DeletedMeetings, 'account/deleted-meetings', 'Deleted meetings'),
-  createRoute('NotFound', NotFound, '*', 'Page not found'),
+  { name: 'Meeting', component: Meeting, path: 'meetings/:occurrenceId', title: 'Meeting' },
+  { name: 'Account', component: Account, path: 'account', title: 'Account' },
+  { name: 'Team', component: Team, path: 'account/team', title: 'Team' },
+  {
+    name: 'DeletedMeetings',
+    component: DeletedMeetings,
+    path: 'account/deleted-meetings',
+    title: 'Deleted meetings',
+  },
+  { name: 'NotFound', component: NotFound, path: '*', title: 'Page not found' },
 ];
 
-// prettier-ignore
+/** Sheets over Meeting. `path` is relative to its URL. See withDetail for the other options. */
+const MEETING_SHEETS = [
+  {
+    name: 'EditMeeting',
+    component: EditMeeting,
+    path: 'edit',
+    title: 'Edit meeting',
+    permission: 'editMeeting',
+  },
+  {
+    name: 'HandOver',
+    component: HandOver,
+    path: 'hand-over',
+    title: 'Hand over',
+    permission: 'editMeeting',
+  },
+  {
+    name: 'Participants',
+    component: Participants,
+    path: 'people',
+    title: 'Participants',
+    permission: 'readMeeting',
+  },
+  {
+    name: 'Recap',
+    component: Recap,
+    path: 'recap',
+    title: 'Recap and print',
+    permission: 'readMeeting',
+  },
+  {
+    name: 'SaveTemplate',
+    component: SaveTemplate,
+    path: 'save-template',
+    title: 'Save agenda as template',
+    permission: 'readMeeting',
+  },
+  {
+    name: 'ApplyTemplate',
+    component: ApplyTemplate,
+    path: 'apply-template',
+    title: 'Apply template',
+    permission: 'editAgenda',
+  },
+  {
+    name: 'AgendaItemEditor',
+    component: AgendaItemEditor,
+    path: 'agenda/:itemId',
+    title: 'Rename item',
+    permission: 'editAgenda',
+    getItems: (detail) => detail.agenda,
+  },
+  {
+    name: 'OutcomeEditor',
+    component: OutcomeEditor,
+    path: 'agenda/:itemId/outcome',
+    title: 'Outcome',
+    permission: 'editAgenda',
+    getItems: (detail) => detail.agenda,
+  },
+  {
+    name: 'ActionItemEditor',
+    component: ActionItemEditor,
+    path: 'action-item/:itemId?',
+    title: 'Action item',
+    permission: 'editActionItems',
+    getItems: (detail) => [...detail.actionItems, ...detail.earlierActionItems],
+  },
+];
+
 export const SHEET_ROUTES = [
-  createRoute('NewMeeting', NewMeeting, 'new-meeting', 'New meeting'),
-  createRoute('TemplateEditor', TemplateEditor, 'template/:templateId?', 'Template'),
-  createRoute('AddPeople', AddPeople, 'account/team/add', 'Add people'),
-  createMeetingSheet('EditMeeting', EditMeeting, 'edit', 'Edit meeting', 'editMeeting'),
-  createMeetingSheet('HandOver', HandOver, 'hand-over', 'Hand over', 'editMeeting'),
-  createMeetingSheet('Participants', Participants, 'people', 'Participants', 'readMeeting'),
-  createMeetingSheet('Recap', Recap, 'recap', 'Recap and print', 'readMeeting'),
-  createMeetingSheet('SaveTemplate', SaveTemplate, 'save-template', 'Save as template', 'readMeeting'),
-  createMeetingSheet('ApplyTemplate', ApplyTemplate, 'apply-template', 'Apply template', 'editAgenda'),
-  createMeetingSheet('AgendaItemEditor', AgendaItemEditor, 'agenda/:itemId', 'Rename item', 'editAgenda'),
-  createMeetingSheet('OutcomeEditor', OutcomeEditor, 'agenda/:itemId/outcome', 'Outcome', 'editAgenda'),
-  createMeetingSheet('ActionItemEditor', ActionItemEditor, 'action-item/:itemId?', 'Action item', 'editActionItems'),
+  { name: 'NewMeeting', component: NewMeeting, path: 'new-meeting', title: 'New meeting' },
+  {
+    name: 'TemplateEditor',
+    component: TemplateEditor,
+    path: 'template/:templateId?',
+    title: 'Template',
+  },
+  { name: 'AddPeople', component: AddPeople, path: 'account/team/add', title: 'Add people' },
+  ...MEETING_SHEETS.map((sheet) => ({
+    ...sheet,
+    component: withDetail(sheet),
+    path: `meetings/:occurrenceId/${sheet.path}`,
+  })),
 ];

@@ -7,6 +7,9 @@ export function createSavedNavigation() {
     saveState(userId, state) {
       saved = { userId, state };
     },
+    resetToToday() {
+      saved = { userId: null };
+    },
     clear() {
       saved = null;
     },

@@ -1,39 +1,43 @@
-import { QueryFallback } from '../components/QueryFallback';
-import { Sheet } from '../components/Sheet';
+import isEqual from 'lodash/isEqual';
+import { useState } from 'react';
+import { Sheet } from '../components/modal/Sheet';
+import { QueryFallback } from '../components/status/QueryFallback';
 import { getRoles, hasPermission } from '../domain/permissions';
-import { useDetail } from '../hooks/useMeeting';
+import { useDetail } from '../hooks/useDetail';
 import { useWorkspace } from '../hooks/useStores';
 import { ApiError } from '../utils/apiError';
 
-/** Returns the items of `detail` that a sheet with `permission` edits. */
-const getEditableItems = ({ agenda, actionItems, earlierActionItems }, permission) =>
-  permission === 'editActionItems' ? [...actionItems, ...earlierActionItems] : agenda;
+/** Returns why a sheet cannot open on a loaded `detail`, or null. */
+function getAccessError({ detail, userId, permission, isItemMissing }) {
+  if (!hasPermission(getRoles(detail.meeting, userId), permission)) {
+    return new ApiError(403, 'No access');
+  }
+  return isItemMissing ? new ApiError(404, 'This item has been deleted.') : null;
+}
 
 /**
- * Wraps a sheet that needs the Detail of the route's `occurrenceId`. `Component` receives `detail`
- * and, if the route has an `itemId`, that agenda item or action item as `item`.
+ * Wraps a sheet that needs the Detail of the route's `occurrenceId` and `permission` in it.
+ * `component` receives `detail` and, as `item`, the one of `getItems(detail)` with the route's `itemId`.
  */
-export function withDetail(Component, { title, permission }) {
-  const renderFallback = (query) => (
-    <Sheet title={title}>
-      <QueryFallback query={query} />
-    </Sheet>
-  );
-
+export function withDetail({ component: Component, title, permission, getItems = () => [] }) {
   return function DetailSheet({ route }) {
     const { occurrenceId, itemId } = route.params;
     const { userId } = useWorkspace();
     const query = useDetail(occurrenceId);
-    const detail = query.data;
+    // An open sheet keeps its last valid props, so a remote change never removes the user's input.
+    const [validProps, setValidProps] = useState(null);
 
-    if (!detail) return renderFallback(query);
-    if (!hasPermission(getRoles(detail.meeting, userId), permission)) {
-      return renderFallback({ error: new ApiError(403, 'No access') });
-    }
-    const item = getEditableItems(detail, permission).find(({ id }) => id === itemId);
-    if (itemId && !item) {
-      return renderFallback({ error: new ApiError(404, 'This item has been deleted.') });
-    }
-    return <Component detail={detail} item={item} />;
+    const detail = query.data;
+    const item = detail && getItems(detail).find(({ id }) => id === itemId);
+    const isItemMissing = Boolean(itemId) && !item;
+    const error = detail && getAccessError({ detail, userId, permission, isItemMissing });
+    if (detail && !error && !isEqual({ detail, item }, validProps)) setValidProps({ detail, item });
+
+    if (validProps) return <Component {...validProps} />;
+    return (
+      <Sheet title={title}>
+        <QueryFallback query={error ? { error } : query} />
+      </Sheet>
+    );
   };
 }

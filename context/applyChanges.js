@@ -2,20 +2,17 @@
  * Applies queued changes to cached server data. The server may already have a change, so applying
  * one is idempotent.
  */
+import sortBy from 'lodash/sortBy';
+import unionBy from 'lodash/unionBy';
 import { getKeyName, getOccurrenceKey } from '../utils/cacheKeys';
 
 const patchItem = (items, id, patch) =>
   items.map((item) => (item.id === id ? { ...item, ...patch } : item));
 
-const appendMissing = (items, newItems) => [
-  ...items,
-  ...newItems.filter(({ id }) => !items.some((item) => item.id === id)),
-];
+const appendMissing = (items, newItems) => unionBy(items, newItems, 'id');
 
-function sortByIds(agenda, itemIds) {
-  const getRank = ({ id }) => (itemIds.includes(id) ? itemIds.indexOf(id) : itemIds.length);
-  return [...agenda].sort((a, b) => getRank(a) - getRank(b));
-}
+const sortByIds = (agenda, itemIds) =>
+  sortBy(agenda, ({ id }) => (itemIds.includes(id) ? itemIds.indexOf(id) : itemIds.length));
 
 const AGENDA_REDUCERS = {
   tick: (agenda, { itemId, done }) => patchItem(agenda, itemId, { done }),

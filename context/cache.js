@@ -1,3 +1,4 @@
+import sortBy from 'lodash/sortBy';
 import { getKeyName } from '../utils/cacheKeys';
 
 /** localStorage holds about five million characters, and Android's AsyncStorage six megabytes. */
@@ -6,13 +7,19 @@ export const CACHE_LIMITS = { entryCount: 300, characterCount: 1_500_000 };
 const MEMORY_ONLY_KEY_NAMES = ['me', 'search'];
 const TIMESTAMP_LENGTH = 13;
 
+// An entry is its fetch time followed by its JSON, so entries can be sorted without parsing them.
+const serializeEntry = (data) =>
+  String(Date.now()).padStart(TIMESTAMP_LENGTH, '0') + JSON.stringify(data);
+const getFetchTime = (entry) => Number(entry.slice(0, TIMESTAMP_LENGTH));
+const parseEntry = (entry) => JSON.parse(entry.slice(TIMESTAMP_LENGTH));
+
 /**
- * Creates an swr cache provider that persists to `storage`. An entry is its fetch timestamp followed
- * by its JSON, which is parsed on first use. The least recently fetched entries are evicted first.
+ * Creates an swr cache provider that persists to `storage`. Entries are parsed on first use.
+ * The least recently fetched entries are evicted first.
  */
 export function createCache(storage) {
   const states = new Map();
-  const persisted = new Map([...storage.initialEntries].sort(([, a], [, b]) => (a < b ? -1 : 1)));
+  const persisted = new Map(sortBy(storage.initialEntries, ([, entry]) => getFetchTime(entry)));
   let isOpen = true;
 
   function evictEntry(key) {
@@ -36,7 +43,7 @@ export function createCache(storage) {
 
   function persistEntry(key, data) {
     if (!isOpen || MEMORY_ONLY_KEY_NAMES.includes(getKeyName(key))) return;
-    const entry = String(Date.now()).padStart(TIMESTAMP_LENGTH, '0') + JSON.stringify(data);
+    const entry = serializeEntry(data);
     persisted.delete(key);
     persisted.set(key, entry);
     storage.setItem(key, entry).catch(evictAll);
@@ -45,7 +52,7 @@ export function createCache(storage) {
 
   function get(key) {
     if (!states.has(key) && persisted.has(key)) {
-      states.set(key, { data: JSON.parse(persisted.get(key).slice(TIMESTAMP_LENGTH)) });
+      states.set(key, { data: parseEntry(persisted.get(key)) });
     }
     return states.get(key);
   }

@@ -34,10 +34,13 @@ const note = {
 /**
  * The writes that can be queued offline, by `change.type`:
  *
- *   getTarget    what the change writes to; a newer change replaces an older one with the same target
- *   sendRequest  the API call, which must be idempotent
- *   getLabel     how the user is told of the change if the server rejects it
- *   getText      the user's input, offered for copying after a rejection
+ *   getTarget       what the change writes to; it replaces an older change with the same target
+ *   sendRequest     the API call, which must be idempotent
+ *   getLabel        the change's name in the notice of a rejection
+ *   getText         optional: the user's input, offered for copying after a rejection
+ *   isValid         optional: false keeps the change on the device
+ *   prepareRequest  optional: returns the change to persist and send
+ *   mergeResponse   optional: returns `{ change, isComplete, message }`; an incomplete one is resent
  *
  * Changes are persisted across releases, so a type's fields can be added to but not renamed.
  */
@@ -86,6 +89,8 @@ export const CHANGE_TYPES = {
     getLabel: ({ actionItem }) => `The tick on “${actionItem.title}”`,
   },
 };
+
+export const isValidChange = (change) => CHANGE_TYPES[change.type].isValid?.(change) ?? true;
 
 export const getTargetKey = (change) =>
   `${change.type} ${CHANGE_TYPES[change.type].getTarget(change)}`;

@@ -1,8 +1,14 @@
 import { createStore } from 'zustand/vanilla';
 
-/** Holds the visible dialog, error banner, toast and update offer. */
+/** Holds the visible dialog, error banner, toast, storage warning and update offer. */
 export function createFeedbackStore() {
-  const store = createStore(() => ({ dialog: null, error: null, toast: null, applyUpdate: null }));
+  const store = createStore(() => ({
+    dialog: null,
+    error: null,
+    toast: null,
+    applyUpdate: null,
+    isStorageFull: false,
+  }));
 
   /**
    * Shows `{ icon, title, message, choices, cancelLabel, canNotify }`. Resolves to the selected
@@ -35,6 +41,7 @@ export function createFeedbackStore() {
     dismissError: () => store.setState({ error: null }),
     showToast: (message, undo) => store.setState({ toast: { message, undo } }),
     dismissToast: () => store.setState({ toast: null }),
+    setStorageFull: (isStorageFull) => store.setState({ isStorageFull }),
     offerUpdate: (applyUpdate) => store.setState({ applyUpdate }),
     /** Dismisses the dialog and the error banner, which belong to the screen that caused them. */
     dismissScreenFeedback() {

@@ -1,12 +1,10 @@
+import { deleteSharedFiles } from '../utils/saveFile';
 import { openUserStorage } from '../utils/userStorage';
 import { createCache } from './cache';
 import { addCacheEviction } from './cacheEviction';
 import { createPersistentStore } from './persistentStore';
 import { createSync } from './sync';
 import { createWriteQueue } from './writeQueue';
-
-const STORAGE_FULL_MESSAGE =
-  'This device is out of storage. Keep Vestry open until your changes are sent.';
 
 /**
  * Opens one user's state on this device. Signing out clears `cache` and `drafts`, and keeps
@@ -18,7 +16,7 @@ export async function openWorkspace({ userId, api, device, connection, feedback 
   );
   const cache = createCache(cacheStorage);
   const withCacheEviction = (storage) =>
-    addCacheEviction(storage, cache, () => feedback.showError(STORAGE_FULL_MESSAGE));
+    addCacheEviction(storage, cache, () => feedback.setStorageFull(true));
 
   const drafts = createPersistentStore(withCacheEviction(draftStorage));
   const settings = createPersistentStore(withCacheEviction(settingStorage));
@@ -32,6 +30,7 @@ export async function openWorkspace({ userId, api, device, connection, feedback 
 
   function close() {
     queue.stopWatchingOtherTabs();
+    deleteSharedFiles();
     return cache.close();
   }
 

@@ -2,7 +2,7 @@ import debounce from 'lodash/debounce';
 import { ApiError } from '../utils/apiError';
 import { reportCrash } from '../utils/crashReports';
 import { createChangeStore } from './changeStore';
-import { CHANGE_TYPES, getTargetKey } from './changeTypes';
+import { CHANGE_TYPES, getTargetKey, isValidChange } from './changeTypes';
 import { createStaleEditGuard } from './staleEdits';
 
 const NOTE_DEBOUNCE_MS = 1000;
@@ -22,10 +22,11 @@ export function createWriteQueue({ storage, api, device, feedback }) {
   let retryTimer;
 
   const findNextChange = () =>
-    store.getState().pending.find((change) => {
-      const isValid = CHANGE_TYPES[change.type].isValid?.(change) ?? true;
-      return isValid && !debouncedTargets.has(getTargetKey(change));
-    });
+    store
+      .getState()
+      .pending.find(
+        (change) => isValidChange(change) && !debouncedTargets.has(getTargetKey(change)),
+      );
 
   async function sendChange(change) {
     const { prepareRequest, sendRequest, mergeResponse } = CHANGE_TYPES[change.type];

@@ -1,4 +1,4 @@
-/** Counts and ranges that both the forms and the server hold to. Text lengths are in text.js. */
+/** Counts and ranges that both the forms and the server enforce. Text lengths are in text.js. */
 export const LIMITS = {
   minDurationMin: 5,
   maxDurationMin: 720,
@@ -17,3 +17,5 @@ export const LIMITS = {
 
 export const RECURRENCES = ['none', 'daily', 'weekly', 'biweekly', 'monthly', 'yearly'];
 export const MONTHLY_BY = ['date', 'weekday', 'lastWeekday'];
+/** The Meeting fields that an edit cannot change for a single occurrence. */
+export const SERIES_ONLY_FIELDS = ['recurrence', 'monthlyBy', 'recurrenceUntil'];

@@ -1,4 +1,4 @@
-/** Every colour in Vestry. The Tailwind theme, the mails and the printouts are made from these. */
+/** The colour tokens of the Tailwind theme, the mails and the printouts. */
 export const PALETTE = {
   light: {
     page: '#ffffff',

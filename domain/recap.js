@@ -1,4 +1,5 @@
 /** Builds documents from an API Detail. Fields are selected by name, which excludes the note. */
+import { getDisplayName, markFormerParticipant } from './users.js';
 
 const DATE_FORMAT = new Intl.DateTimeFormat('en-GB', {
   day: 'numeric',
@@ -12,8 +13,6 @@ export const formatDate = (date) => DATE_FORMAT.format(new Date(`${date}T00:00:0
 
 export const formatDueDate = (dueDate) => (dueDate ? `Due ${formatDate(dueDate)}` : 'No due date');
 
-export const getDisplayName = (person) => person.displayName || person.email || 'A colleague';
-
 const joinNonEmpty = (parts, separator) => parts.filter(Boolean).join(separator);
 
 const buildAgendaLine = ({ title, done, outcome, carriedTo }) => ({
@@ -22,13 +21,9 @@ const buildAgendaLine = ({ title, done, outcome, carriedTo }) => ({
   ticked: done,
 });
 
-function buildActionLine({ title, assignee, formerParticipant, dueDate, status }, participants) {
-  // `assignee` has no email, which is the fallback for an empty displayName.
-  const person = participants.find(({ id }) => id === assignee.id) ?? assignee;
-  const assigneeText = joinNonEmpty(
-    [getDisplayName(person), formerParticipant && '(former participant)'],
-    ' ',
-  );
+function buildActionLine(actionItem) {
+  const { title, assignee, dueDate, status } = actionItem;
+  const assigneeText = markFormerParticipant(getDisplayName(assignee), actionItem);
   return {
     text: title,
     detail: `${assigneeText} · ${formatDueDate(dueDate)}`,
@@ -39,11 +34,10 @@ function buildActionLine({ title, assignee, formerParticipant, dueDate, status }
 function buildMeetingDocument(eyebrow, detail, agendaSections) {
   const { title, whenText, location, actionItems, earlierActionItems } = detail;
   const { participants } = detail.meeting;
-  const buildActionLines = (items) => items.map((item) => buildActionLine(item, participants));
   const sections = [
     ...agendaSections.map(({ heading, items }) => ({ heading, lines: items.map(buildAgendaLine) })),
-    { heading: 'Action items', lines: buildActionLines(actionItems) },
-    { heading: 'Still open from earlier meetings', lines: buildActionLines(earlierActionItems) },
+    { heading: 'Action items', lines: actionItems.map(buildActionLine) },
+    { heading: 'Still open from earlier meetings', lines: earlierActionItems.map(buildActionLine) },
   ].filter(({ lines }) => lines.length > 0);
 
   return {

@@ -1,6 +1,6 @@
 import { getTextError, normalizeText, TEXT_RULES } from '../domain/text';
+import { diffFields } from '../utils/collections';
 import { getDateError } from '../utils/dates';
-import { diffFields } from '../utils/meetingForm';
 import { useCloseRoute } from './useCloseRoute';
 import { useForm } from './useForm';
 import { useClientId, useWorkspace } from './useStores';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import useLatestCallback from 'use-latest-callback';
+import { moveItem } from '../utils/collections';
 import { playSelectionHaptic } from '../utils/haptics';
-import { moveItem } from '../utils/lists';
 import { useMutation } from './useMutation';
 import { useFeedback, useWorkspace } from './useStores';
 

@@ -10,7 +10,7 @@ import { useFeedback, useWorkspace } from './useStores';
  * cache. A failure shows the error banner, unless `handleError(error)` returns true. `pendingArgs`
  * holds the `args` of the run in progress, so a control can show its new value at once.
  */
-export function useMutation(action, handleError) {
+export function useMutation(action, { handleError, waitsForQueue = true } = {}) {
   const { api, queue, sync } = useWorkspace();
   const feedback = useFeedback();
   const [pendingArgs, setPendingArgs] = useState(null);
@@ -30,8 +30,7 @@ export function useMutation(action, handleError) {
 
   // Queued changes go first, since `action` may refer to an item that one of them creates.
   const performAction = (args) =>
-    queue
-      .flush()
+    Promise.resolve(waitsForQueue && queue.flush())
       .then(() => runAction(api, ...args))
       .then(sync.revalidateAll);
 

@@ -9,8 +9,8 @@ import { useWorkspace } from './useStores';
 // useNote reads note changes itself, so that a keystroke re-renders only the note field.
 const selectNonNoteChanges = ({ pending }) => pending.filter(({ type }) => type !== 'note');
 
-/** A covered screen stays mounted. It gets `value` late, so it never delays the focused screen. */
-function useDeferredWhileCovered(value) {
+/** An unfocused screen stays mounted. Its `value` is deferred, so it never delays the focused one. */
+function useDeferredWhileUnfocused(value) {
   const deferredValue = useDeferredValue(value);
   return useIsFocused() ? value : deferredValue;
 }
@@ -22,5 +22,5 @@ export function useQuery(key, swrOptions) {
   const changes = useStore(queue, useShallow(selectNonNoteChanges));
   // With `keepPreviousData`, swr returns the previous key's data even for a null `key`.
   const data = key ? applyChanges(key, cachedData, changes, { cache, userId }) : undefined;
-  return { data: useDeferredWhileCovered(data), error, refetch: () => mutate() };
+  return { data: useDeferredWhileUnfocused(data), error, refetch: () => mutate() };
 }

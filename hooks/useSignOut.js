@@ -3,12 +3,17 @@ import { resetPageUrl } from '../utils/page';
 import { useMutation } from './useMutation';
 import { useStores, useWorkspace } from './useStores';
 
+/** A slow connection must not keep the session open after the user has left the device. */
+const FLUSH_TIMEOUT_MS = 1000;
+
 /** Returns the sign-out mutation. It first asks what to do with any unsent changes. */
 export function useSignOut() {
   const { session, feedback } = useStores();
   const { queue } = useWorkspace();
 
-  return useMutation(async (api, { everywhere }) => {
+  async function signOut(api, { everywhere }) {
+    const timeout = new Promise((resolve) => setTimeout(resolve, FLUSH_TIMEOUT_MS));
+    await Promise.race([queue.flush(), timeout]);
     const { pending, rejected } = queue.getState();
     const unsentCount = pending.length + rejected.length;
     let choice = { discardChanges: false };
@@ -26,5 +31,7 @@ export function useSignOut() {
     if (!choice) return;
     await session.signOut({ everywhere, discardChanges: choice.discardChanges });
     resetPageUrl();
-  });
+  }
+
+  return useMutation(signOut, { waitsForQueue: false });
 }

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { AppState } from 'react-native';
 import useSWR, { useSWRConfig } from 'swr';
 import { KEYS } from '../utils/cacheKeys';
@@ -11,11 +11,16 @@ export function useSync() {
   const { sync, queue } = useWorkspace();
   const { mutate } = useSWRConfig();
   const today = useToday();
+  const fetchDayRef = useRef(today);
 
   useSWR(KEYS.me, { onSuccess: session.updateUser });
   useEffect(() => sync.start(mutate), [sync, mutate]);
+
   // The range of KEYS.upcoming starts today, so it is stale once the day ends.
-  useEffect(() => () => void sync.revalidateAll(), [sync, today]);
+  useEffect(() => {
+    if (fetchDayRef.current !== today) sync.revalidateAll();
+    fetchDayRef.current = today;
+  }, [sync, today]);
 
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (appState) => {

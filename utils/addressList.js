@@ -13,16 +13,24 @@ const formatAddress = ({ name, email }) => (name ? `${name} <${email}>` : email)
  * Calls `submitPerson({ email, name })` for each address in `text`, and removes each success from
  * the field, so a retry sends only the rest. Resolves to true if the field ends up empty.
  */
-export async function submitAddresses(text, { setValue, setErrors }, submitPerson) {
+export async function submitAddresses(text, { updateValue, setErrors }, submitPerson) {
   const { people } = parseAddresses(text);
   const remaining = new Set(people);
   const messages = [];
+  let submittedText = text;
+
+  /** Keeps whatever the user has typed into the field since the submission. */
+  function showRemaining() {
+    const remainingText = [...remaining].map(formatAddress).join('\n');
+    updateValue('addresses', (current = '') => current.replace(submittedText, () => remainingText));
+    submittedText = remainingText;
+  }
 
   for (const person of people) {
     try {
       if ((await submitPerson(person)) === false) continue;
       remaining.delete(person);
-      setValue('addresses', [...remaining].map(formatAddress).join('\n'));
+      showRemaining();
     } catch (error) {
       if (error.status !== 400 && error.status !== 409) throw error;
       messages.push(people.length > 1 ? `${person.email}: ${error.message}` : error.message);

@@ -14,28 +14,27 @@ export function createApi({ serverUrl, token, onUnauthorized, onReachable, ...ax
   const http = axios.create({
     baseURL: `${serverUrl}/api`,
     timeout: TIMEOUT_MS,
-    timeoutErrorMessage: TIMEOUT_MESSAGE,
+    transitional: { clarifyTimeoutError: true },
     headers: token ? { Authorization: `Bearer ${token}` } : {},
     validateStatus: null,
     ...axiosOptions,
   });
 
+  /** Without a `message`, the cause is a connection failure. */
   function throwUnreachable(message) {
     onReachable(false);
-    throw new ApiError(0, message);
+    throw new ApiError(0, message ?? OFFLINE_MESSAGE, { isOffline: !message });
   }
 
   async function sendRequest(method, url, body, params) {
     const { status, headers, data } = await http
       .request({ method, url, params, data: body })
-      .catch(({ message }) =>
-        throwUnreachable(message === TIMEOUT_MESSAGE ? TIMEOUT_MESSAGE : OFFLINE_MESSAGE),
-      );
+      .catch(({ code }) => throwUnreachable(code === 'ETIMEDOUT' ? TIMEOUT_MESSAGE : null));
 
     // The server sends JSON or an attachment. Any other body is from a captive portal or a proxy.
     const isSuccess = status < 300 && (typeof data === 'object' || headers['content-disposition']);
     if (!isSuccess && !data?.error?.message) {
-      throwUnreachable(status === 500 ? SERVER_ERROR_MESSAGE : OFFLINE_MESSAGE);
+      throwUnreachable(status === 500 ? SERVER_ERROR_MESSAGE : null);
     }
 
     onReachable(true);

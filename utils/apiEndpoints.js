@@ -1,7 +1,7 @@
 /** Template tag that URL-encodes each id, since an id can come from the address bar. */
-const path = (parts, ...ids) => String.raw({ raw: parts }, ...ids.map(encodeURIComponent));
+const encodePath = (parts, ...ids) => String.raw({ raw: parts }, ...ids.map(encodeURIComponent));
 
-/** Returns one function for each endpoint in docs/api.md. */
+/** Returns one function for each endpoint of docs/api.md that the app uses. */
 export function createEndpoints(sendRequest) {
   const get = (url, query) => sendRequest('get', url, undefined, query);
   const post = (url, body, query) => sendRequest('post', url, body ?? {}, query);
@@ -26,52 +26,53 @@ export function createEndpoints(sendRequest) {
     listUsers: () => get('/users'),
     getTeam: () => get('/team'),
     createUser: (user) => post('/users', user),
-    setUserActive: (id, active) => patch(path`/users/${id}`, { active }),
+    setUserActive: (id, active) => patch(encodePath`/users/${id}`, { active }),
 
     listOccurrences: (from, to) => get('/occurrences', { from, to, includeCancelled: true }),
-    getOccurrence: (id) => get(path`/occurrences/${id}`),
-    cancelOccurrence: (id, query) => remove(path`/occurrences/${id}`, query),
-    restoreOccurrence: (id, query) => post(path`/occurrences/${id}/restore`, {}, query),
-    carryOverAgenda: (id) => post(path`/occurrences/${id}/carry-over`),
-    sendRecap: (id) => post(path`/occurrences/${id}/recap`),
-    saveNote: (id, note) => put(path`/occurrences/${id}/note`, note),
+    getOccurrence: (id) => get(encodePath`/occurrences/${id}`),
+    cancelOccurrence: (id, query) => remove(encodePath`/occurrences/${id}`, query),
+    restoreOccurrence: (id, query) => post(encodePath`/occurrences/${id}/restore`, {}, query),
+    carryOverAgenda: (id) => post(encodePath`/occurrences/${id}/carry-over`),
+    sendRecap: (id) => post(encodePath`/occurrences/${id}/recap`),
+    saveNote: (id, note) => put(encodePath`/occurrences/${id}/note`, note),
     setAgendaItemDone: (id, itemId, done) =>
-      put(path`/occurrences/${id}/agenda/${itemId}/done`, { done }),
+      put(encodePath`/occurrences/${id}/agenda/${itemId}/done`, { done }),
     saveOutcome: (id, itemId, text) =>
-      put(path`/occurrences/${id}/agenda/${itemId}/outcome`, { text }),
+      put(encodePath`/occurrences/${id}/agenda/${itemId}/outcome`, { text }),
 
     listDeletedMeetings: () => get('/meetings', { deleted: true }),
     createMeeting: (meeting) => post('/meetings', meeting),
-    updateMeeting: (id, changes, query) => put(path`/meetings/${id}`, changes, query),
-    deleteMeeting: (id, query) => remove(path`/meetings/${id}`, query),
-    restoreMeeting: (id, query) => post(path`/meetings/${id}/restore`, {}, query),
-    setOrganiser: (id, userId) => put(path`/meetings/${id}/organiser`, { userId }),
+    updateMeeting: (id, changes, query) => put(encodePath`/meetings/${id}`, changes, query),
+    deleteMeeting: (id, query) => remove(encodePath`/meetings/${id}`, query),
+    restoreMeeting: (id, query) => post(encodePath`/meetings/${id}/restore`, {}, query),
+    setOrganiser: (id, userId) => put(encodePath`/meetings/${id}/organiser`, { userId }),
 
     addParticipant: (id, userId, query) =>
-      put(path`/meetings/${id}/participants/${userId}`, {}, query),
-    removeParticipant: (id, userId) => remove(path`/meetings/${id}/participants/${userId}`),
+      put(encodePath`/meetings/${id}/participants/${userId}`, {}, query),
+    removeParticipant: (id, userId) => remove(encodePath`/meetings/${id}/participants/${userId}`),
     createInvitation: (id, email, query) =>
-      post(path`/meetings/${id}/invitations`, { email }, query),
+      post(encodePath`/meetings/${id}/invitations`, { email }, query),
     deleteInvitation: (id, invitationId) =>
-      remove(path`/meetings/${id}/invitations/${invitationId}`),
+      remove(encodePath`/meetings/${id}/invitations/${invitationId}`),
 
     addAgendaItems: (id, occurrenceId, items) =>
-      post(path`/meetings/${id}/agenda`, { occurrenceId, items }),
+      post(encodePath`/meetings/${id}/agenda`, { occurrenceId, items }),
     renameAgendaItem: (id, itemId, title) =>
-      patch(path`/meetings/${id}/agenda/${itemId}`, { title }),
-    deleteAgendaItem: (id, itemId) => remove(path`/meetings/${id}/agenda/${itemId}`),
+      patch(encodePath`/meetings/${id}/agenda/${itemId}`, { title }),
+    deleteAgendaItem: (id, itemId) => remove(encodePath`/meetings/${id}/agenda/${itemId}`),
     reorderAgenda: (id, occurrenceId, itemIds) =>
-      put(path`/meetings/${id}/agenda/order`, { occurrenceId, itemIds }),
+      put(encodePath`/meetings/${id}/agenda/order`, { occurrenceId, itemIds }),
 
     listMyActionItems: (status, cursor) => get('/action-items', { assignee: 'me', status, cursor }),
     createActionItem: (actionItem, query) => post('/action-items', actionItem, query),
-    updateActionItem: (id, changes, query) => patch(path`/action-items/${id}`, changes, query),
-    deleteActionItem: (id) => remove(path`/action-items/${id}`),
+    updateActionItem: (id, changes, query) =>
+      patch(encodePath`/action-items/${id}`, changes, query),
+    deleteActionItem: (id) => remove(encodePath`/action-items/${id}`),
 
     listTemplates: () => get('/templates'),
     createTemplate: (template) => post('/templates', template),
-    updateTemplate: (id, changes) => patch(path`/templates/${id}`, changes),
-    deleteTemplate: (id) => remove(path`/templates/${id}`),
+    updateTemplate: (id, changes) => patch(encodePath`/templates/${id}`, changes),
+    deleteTemplate: (id) => remove(encodePath`/templates/${id}`),
 
     searchMeetings: (text) => get('/search', { q: text }),
   };

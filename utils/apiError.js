@@ -1,15 +1,13 @@
 export const OFFLINE_MESSAGE = "You're offline";
 
-/** A failed API call. `status` is the HTTP status, or 0 if the server did not respond. */
+/**
+ * A failed API call. `status` is the HTTP status, or 0 if the server did not respond. `isOffline` is
+ * true for a connection failure, and false for a timeout.
+ */
 export class ApiError extends Error {
-  constructor(status, message, { fields, note } = {}) {
+  constructor(status, message, { fields, note, isOffline = false } = {}) {
     super(message);
-    Object.assign(this, { name: 'ApiError', status, fields, note });
-  }
-
-  /** True if the request failed to connect. A timeout is not counted. */
-  get isOffline() {
-    return this.message === OFFLINE_MESSAGE;
+    Object.assign(this, { name: 'ApiError', status, fields, note, isOffline });
   }
 
   /** True if a retry of the same request may succeed. */

@@ -28,7 +28,7 @@ export function formatTimeRange(occurrence) {
   const start = formatTime(occurrence.startAt);
   const end = formatTime(getEndTime(occurrence));
   const [startTime, startPeriod] = start.split(' ');
-  return `${end.endsWith(startPeriod) ? startTime : start}–${end}`;
+  return `${!USES_24_HOURS && end.endsWith(startPeriod) ? startTime : start}–${end}`;
 }
 
 export const isOverdue = ({ status, dueDate }, today) =>

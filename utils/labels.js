@@ -1,4 +1,4 @@
-import { getDisplayName } from '../domain/recap';
+import { getDisplayName } from '../domain/users';
 
 /** Returns the first letters of the first and last words of a name: "RA" for "Ruth Adeyemi". */
 export function getInitials(user) {

@@ -1,8 +1,8 @@
 /** Converts between the meeting editor's values and the API's Meeting fields. */
 import dayjs from 'dayjs';
-import pickBy from 'lodash/pickBy';
-import { LIMITS } from '../domain/limits';
+import { LIMITS, SERIES_ONLY_FIELDS } from '../domain/limits';
 import { getTextError, normalizeText, TEXT_RULES } from '../domain/text';
+import { diffFields } from './collections';
 import { getDateError, toDay } from './dates';
 import { formatDuration, parseDuration } from './duration';
 
@@ -15,9 +15,11 @@ export const RECURRENCE_OPTIONS = [
   { value: 'yearly', label: 'Yearly' },
 ];
 
-const SERIES_FIELDS = ['recurrence', 'monthlyBy', 'recurrenceUntil'];
+/** The form field that shows the server's error for each API field with a different name. */
+export const MEETING_FIELD_NAMES = { startAt: 'date', durationMin: 'duration' };
+
 /** The fields whose change the server can mail to the participants. */
-const SCHEDULE_FIELDS = ['startAt', 'location', ...SERIES_FIELDS];
+const SCHEDULE_FIELDS = ['startAt', 'location', ...SERIES_ONLY_FIELDS];
 const ORDINALS = ['first', 'second', 'third', 'fourth'];
 
 /** Defaults to the next full hour today, or to 10:00 on any other `day`. */
@@ -98,9 +100,6 @@ export const toMeetingFields = (values) => ({
   recurrenceUntil: getRecurrenceUntil(values),
 });
 
-export const diffFields = (before, after) =>
-  pickBy(after, (value, field) => value !== before[field]);
-
 /** Returns the Meeting fields that the user changed. */
 export function getChangedFields(initialValues, values) {
   const { monthlyBy, ...changes } = diffFields(
@@ -112,5 +111,5 @@ export function getChangedFields(initialValues, values) {
   return isSelected ? { ...changes, monthlyBy } : changes;
 }
 
-export const hasSeriesChange = (changes) => SERIES_FIELDS.some((field) => field in changes);
+export const hasSeriesChange = (changes) => SERIES_ONLY_FIELDS.some((field) => field in changes);
 export const hasScheduleChange = (changes) => SCHEDULE_FIELDS.some((field) => field in changes);

@@ -4,3 +4,6 @@ export async function saveTextFile(fileName, text) {
   Object.assign(document.createElement('a'), { href, download: fileName }).click();
   URL.revokeObjectURL(href);
 }
+
+/** A download leaves no copy in the app's storage. */
+export function deleteSharedFiles() {}

@@ -3,15 +3,16 @@ import groupBy from 'lodash/groupBy';
 import sortBy from 'lodash/sortBy';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { ActionItemRow } from '../../components/ActionItemRow';
 import { Button } from '../../components/Button';
-import { CardSegment } from '../../components/Card';
-import { EmptyState } from '../../components/EmptyState';
-import { ListScreen } from '../../components/ListScreen';
-import { QueryFallback } from '../../components/QueryFallback';
-import { AccountButton, ScreenHeader } from '../../components/ScreenHeader';
-import { SectionHeader } from '../../components/Section';
-import { SwitchRow } from '../../components/SwitchRow';
+import { SwitchRow } from '../../components/form/SwitchRow';
+import { AccountButton } from '../../components/layout/AccountButton';
+import { ListScreen } from '../../components/layout/ListScreen';
+import { ScreenHeader } from '../../components/layout/ScreenHeader';
+import { SectionHeader } from '../../components/layout/SectionHeader';
+import { ActionItemRow } from '../../components/list/ActionItemRow';
+import { CardSegment } from '../../components/list/CardSegment';
+import { EmptyState } from '../../components/status/EmptyState';
+import { QueryFallback } from '../../components/status/QueryFallback';
 import { Text } from '../../components/Text';
 import { useToday } from '../../hooks/useClock';
 import { useQuery } from '../../hooks/useQuery';
@@ -29,7 +30,7 @@ function MyActionItem({ item, today, isFirst, isLast }) {
     <CardSegment isFirst={isFirst} isLast={isLast}>
       <ActionItemRow
         item={item}
-        detail={item.meetingTitle}
+        subtitle={item.meetingTitle}
         today={today}
         onToggle={toggleItem}
         onPress={() => navigation.navigate('Meeting', { occurrenceId: item.occurrenceId })}

@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { ListCard } from '../../components/Card';
-import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
-import { ListRow } from '../../components/ListRow';
-import { QueryFallback } from '../../components/QueryFallback';
-import { Screen } from '../../components/Screen';
-import { AccountButton, ScreenHeader } from '../../components/ScreenHeader';
+import { AccountButton } from '../../components/layout/AccountButton';
+import { Screen } from '../../components/layout/Screen';
+import { ScreenHeader } from '../../components/layout/ScreenHeader';
+import { ListCard } from '../../components/list/ListCard';
+import { ListRow } from '../../components/list/ListRow';
+import { EmptyState } from '../../components/status/EmptyState';
+import { QueryFallback } from '../../components/status/QueryFallback';
 import { formatCount } from '../../domain/text';
 import { useMutation } from '../../hooks/useMutation';
 import { useQuery } from '../../hooks/useQuery';

@@ -1,11 +1,12 @@
 import groupBy from 'lodash/groupBy';
-import { EmptyState } from '../../components/EmptyState';
-import { ListScreen } from '../../components/ListScreen';
+import { AccountButton } from '../../components/layout/AccountButton';
+import { ListScreen } from '../../components/layout/ListScreen';
+import { ScreenHeader } from '../../components/layout/ScreenHeader';
+import { SectionHeader } from '../../components/layout/SectionHeader';
+import { OccurrenceRow } from '../../components/list/OccurrenceRow';
 import { NewMeetingButton } from '../../components/NewMeetingButton';
-import { OccurrenceRow } from '../../components/OccurrenceRow';
-import { QueryFallback } from '../../components/QueryFallback';
-import { AccountButton, ScreenHeader } from '../../components/ScreenHeader';
-import { SectionHeader } from '../../components/Section';
+import { EmptyState } from '../../components/status/EmptyState';
+import { QueryFallback } from '../../components/status/QueryFallback';
 import { Text } from '../../components/Text';
 import { useCurrentMinute } from '../../hooks/useClock';
 import { useQuery } from '../../hooks/useQuery';
@@ -49,7 +50,7 @@ function buildRows(occurrences, now, onCreate) {
   }
   return [
     ...todayRows,
-    <SectionHeader key="upcoming" title="Upcoming" detail={`Next ${UPCOMING_DAYS} days`} />,
+    <SectionHeader key="upcoming" title="Upcoming" trailing={`Next ${UPCOMING_DAYS} days`} />,
     ...upcomingRows,
   ];
 }

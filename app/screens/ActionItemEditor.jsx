@@ -1,10 +1,11 @@
 import { Button } from '../../components/Button';
-import { DateField } from '../../components/DateField';
-import { NotifyCheckbox } from '../../components/NotifyCheckbox';
-import { Chips, ChipsField } from '../../components/RadioGroup';
-import { FormSheet } from '../../components/Sheet';
-import { TextField } from '../../components/TextField';
-import { getDisplayName } from '../../domain/recap';
+import { Chips } from '../../components/form/Chips';
+import { ChipsField } from '../../components/form/ChipsField';
+import { DateField } from '../../components/form/DateField';
+import { NotifyCheckbox } from '../../components/form/NotifyCheckbox';
+import { TextField } from '../../components/form/TextField';
+import { FormSheet } from '../../components/modal/FormSheet';
+import { getDisplayName, markFormerParticipant } from '../../domain/users';
 import { useActionItemForm } from '../../hooks/useActionItemForm';
 import { useToday } from '../../hooks/useClock';
 import { useCloseRoute } from '../../hooks/useCloseRoute';
@@ -18,7 +19,7 @@ function getAssigneeOptions(meeting, item) {
     label: getDisplayName(user),
   }));
   if (!item?.formerParticipant) return options;
-  const label = `${getDisplayName(item.assignee)} (former participant)`;
+  const label = markFormerParticipant(getDisplayName(item.assignee), item);
   return [...options, { value: item.assignee.id, label }];
 }
 

@@ -1,6 +1,6 @@
-import { FormSheet } from '../../components/Sheet';
-import { TextField } from '../../components/TextField';
-import { getDisplayName } from '../../domain/recap';
+import { TextField } from '../../components/form/TextField';
+import { FormSheet } from '../../components/modal/FormSheet';
+import { getDisplayName } from '../../domain/users';
 import { useCloseRoute } from '../../hooks/useCloseRoute';
 import { useForm } from '../../hooks/useForm';
 import { useFeedback } from '../../hooks/useStores';

@@ -1,10 +1,10 @@
 import memoize from 'lodash/memoize';
 import { useState } from 'react';
-import { ListCard } from '../../components/Card';
-import { EmptyState } from '../../components/EmptyState';
-import { LinkRow } from '../../components/ListRow';
-import { QueryFallback } from '../../components/QueryFallback';
-import { Sheet } from '../../components/Sheet';
+import { LinkRow } from '../../components/list/LinkRow';
+import { ListCard } from '../../components/list/ListCard';
+import { Sheet } from '../../components/modal/Sheet';
+import { EmptyState } from '../../components/status/EmptyState';
+import { QueryFallback } from '../../components/status/QueryFallback';
 import { formatCount } from '../../domain/text';
 import { useCloseRoute } from '../../hooks/useCloseRoute';
 import { useMutation } from '../../hooks/useMutation';
@@ -16,9 +16,9 @@ function TemplatePicker({ detail, templates }) {
   const { device, feedback } = useStores();
   const closeRoute = useCloseRoute();
   // An item keeps its id across attempts, so a retry after a lost response adds nothing twice.
-  const [getItemId] = useState(() => memoize(() => device.createId()));
+  const [getItemId] = useState(() => memoize((_itemKey) => device.createId()));
 
-  const application = useMutation(async (api, template, occurrenceId) => {
+  const applyMutation = useMutation(async (api, template, occurrenceId) => {
     const items = template.items.map((title, index) => ({
       id: getItemId(`${template.id} ${occurrenceId} ${index}`),
       title,
@@ -29,7 +29,7 @@ function TemplatePicker({ detail, templates }) {
   });
 
   async function applyTemplate(template) {
-    if (detail.recurrence === 'none') return application.run(template, detail.id);
+    if (detail.recurrence === 'none') return applyMutation.run(template, detail.id);
     const choice = await feedback.showDialog({
       icon: 'repeat',
       title: `Apply “${template.name}” to`,
@@ -38,7 +38,7 @@ function TemplatePicker({ detail, templates }) {
         { label: 'All occurrences', occurrenceId: null, variant: 'secondary' },
       ],
     });
-    if (choice) application.run(template, choice.occurrenceId);
+    if (choice) applyMutation.run(template, choice.occurrenceId);
   }
 
   if (templates.length === 0) {

@@ -1,10 +1,10 @@
 import { Button } from '../../components/Button';
-import { ListCard } from '../../components/Card';
-import { EmptyState } from '../../components/EmptyState';
-import { ListRow } from '../../components/ListRow';
-import { QueryFallback } from '../../components/QueryFallback';
-import { Screen } from '../../components/Screen';
-import { ScreenHeader } from '../../components/ScreenHeader';
+import { Screen } from '../../components/layout/Screen';
+import { ScreenHeader } from '../../components/layout/ScreenHeader';
+import { ListCard } from '../../components/list/ListCard';
+import { ListRow } from '../../components/list/ListRow';
+import { EmptyState } from '../../components/status/EmptyState';
+import { QueryFallback } from '../../components/status/QueryFallback';
 import { useMutation } from '../../hooks/useMutation';
 import { useQuery } from '../../hooks/useQuery';
 import { useFeedback } from '../../hooks/useStores';

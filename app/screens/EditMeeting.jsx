@@ -1,6 +1,6 @@
+import { NotifyCheckbox } from '../../components/form/NotifyCheckbox';
 import { MeetingFields } from '../../components/meeting/MeetingFields';
-import { NotifyCheckbox } from '../../components/NotifyCheckbox';
-import { FormSheet } from '../../components/Sheet';
+import { FormSheet } from '../../components/modal/FormSheet';
 import { useCloseRoute } from '../../hooks/useCloseRoute';
 import { useForm } from '../../hooks/useForm';
 import { useFeedback } from '../../hooks/useStores';
@@ -10,6 +10,7 @@ import {
   getMeetingValues,
   hasScheduleChange,
   hasSeriesChange,
+  MEETING_FIELD_NAMES,
   validateMeetingValues,
 } from '../../utils/meetingForm';
 import { isSeries } from '../../utils/meetings';
@@ -57,6 +58,7 @@ export function EditMeeting({ detail }) {
   const form = useForm({
     draftName: `editMeeting:${detail.id}`,
     initialValues,
+    fieldNames: MEETING_FIELD_NAMES,
     validate: validateMeetingValues,
     onSubmit: saveChanges,
     onSuccess: useCloseRoute(),

@@ -1,6 +1,6 @@
-import { RadioListField } from '../../components/RadioGroup';
-import { FormSheet } from '../../components/Sheet';
-import { getDisplayName } from '../../domain/recap';
+import { RadioListField } from '../../components/form/RadioListField';
+import { FormSheet } from '../../components/modal/FormSheet';
+import { getDisplayName } from '../../domain/users';
 import { useCloseRoute } from '../../hooks/useCloseRoute';
 import { useForm } from '../../hooks/useForm';
 import { useFeedback } from '../../hooks/useStores';

@@ -1,14 +1,14 @@
-import { useEffect } from 'react';
+import { Fragment, useEffect } from 'react';
 import { View } from 'react-native';
+import { Screen } from '../../components/layout/Screen';
 import { ActionItemsSection } from '../../components/meeting/ActionItemsSection';
 import { AgendaSection } from '../../components/meeting/AgendaSection';
 import { CancelledNotice } from '../../components/meeting/CancelledNotice';
 import { MeetingHeader } from '../../components/meeting/MeetingHeader';
 import { NoteSection } from '../../components/meeting/NoteSection';
-import { QueryFallback } from '../../components/QueryFallback';
-import { Screen } from '../../components/Screen';
+import { QueryFallback } from '../../components/status/QueryFallback';
+import { useDetail } from '../../hooks/useDetail';
 import { useLayout } from '../../hooks/useLayout';
-import { useDetail } from '../../hooks/useMeeting';
 
 function MeetingSections({ detail }) {
   const { hasTwoColumns } = useLayout();
@@ -39,9 +39,11 @@ export function Meeting({ navigation, route }) {
 
   return (
     <Screen isWide header={<MeetingHeader detail={detail} />}>
-      {detail?.cancelled && <CancelledNotice detail={detail} />}
       {detail ? (
-        <MeetingSections key={detail.id} detail={detail} />
+        <Fragment key={detail.id}>
+          {detail.cancelled && <CancelledNotice detail={detail} />}
+          <MeetingSections detail={detail} />
+        </Fragment>
       ) : (
         <QueryFallback query={query} />
       )}

@@ -1,7 +1,7 @@
 import { Button } from '../../components/Button';
-import { CenteredPage } from '../../components/CenteredPage';
-import { ErrorBanner } from '../../components/ErrorBanner';
-import { TextField } from '../../components/TextField';
+import { TextField } from '../../components/form/TextField';
+import { CenteredPage } from '../../components/layout/CenteredPage';
+import { ErrorBanner } from '../../components/status/ErrorBanner';
 import { useNameForm } from '../../hooks/useNameForm';
 import { useSignOut } from '../../hooks/useSignOut';
 

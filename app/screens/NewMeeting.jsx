@@ -1,12 +1,13 @@
 import { useState } from 'react';
 import { MeetingFields } from '../../components/meeting/MeetingFields';
-import { FormSheet } from '../../components/Sheet';
+import { FormSheet } from '../../components/modal/FormSheet';
 import { useForm } from '../../hooks/useForm';
 import { useClientId } from '../../hooks/useStores';
+import { diffFields } from '../../utils/collections';
 import { getDeviceTimeZone } from '../../utils/locale';
 import {
-  diffFields,
   getNewMeetingValues,
+  MEETING_FIELD_NAMES,
   toMeetingFields,
   validateMeetingValues,
 } from '../../utils/meetingForm';
@@ -25,6 +26,8 @@ export function NewMeeting({ navigation, route }) {
   const form = useForm({
     draftName: 'newMeeting',
     initialValues,
+    persistsAll: true,
+    fieldNames: MEETING_FIELD_NAMES,
     validate: validateMeetingValues,
     onSubmit: (api, values) => saveMeeting(api, id, toMeetingFields(values)),
     onSuccess: ({ occurrenceId }) =>

@@ -1,6 +1,6 @@
-import { EmptyState } from '../../components/EmptyState';
-import { Screen } from '../../components/Screen';
-import { ScreenHeader } from '../../components/ScreenHeader';
+import { Screen } from '../../components/layout/Screen';
+import { ScreenHeader } from '../../components/layout/ScreenHeader';
+import { EmptyState } from '../../components/status/EmptyState';
 
 export function NotFound({ navigation }) {
   const openToday = () => navigation.popTo('Tabs', { screen: 'Today' });

@@ -1,5 +1,5 @@
-import { FormSheet } from '../../components/Sheet';
-import { TextField } from '../../components/TextField';
+import { TextField } from '../../components/form/TextField';
+import { FormSheet } from '../../components/modal/FormSheet';
 import { getTextError, normalizeText, TEXT_RULES } from '../../domain/text';
 import { useCloseRoute } from '../../hooks/useCloseRoute';
 import { useForm } from '../../hooks/useForm';

@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import { Button } from '../../components/Button';
+import { Chips } from '../../components/form/Chips';
 import { DocumentPreview } from '../../components/meeting/DocumentPreview';
-import { Chips } from '../../components/RadioGroup';
-import { Sheet } from '../../components/Sheet';
+import { Sheet } from '../../components/modal/Sheet';
 import { Text } from '../../components/Text';
 import { renderDocumentHtml } from '../../domain/document';
 import { buildAgendaDocument, buildRecapDocument } from '../../domain/recap';
 import { useCloseRoute } from '../../hooks/useCloseRoute';
-import { usePermission } from '../../hooks/useMeeting';
 import { useMutation } from '../../hooks/useMutation';
+import { usePermission } from '../../hooks/usePermission';
 import { useFeedback } from '../../hooks/useStores';
 import { printHtml } from '../../utils/print';
 

@@ -1,6 +1,7 @@
-import { EmptyState } from '../../components/EmptyState';
-import { FormSheet, Sheet } from '../../components/Sheet';
-import { TextField } from '../../components/TextField';
+import { TextField } from '../../components/form/TextField';
+import { FormSheet } from '../../components/modal/FormSheet';
+import { Sheet } from '../../components/modal/Sheet';
+import { EmptyState } from '../../components/status/EmptyState';
 import { formatCount, getTextError, TEXT_RULES } from '../../domain/text';
 import { useCloseRoute } from '../../hooks/useCloseRoute';
 import { useForm } from '../../hooks/useForm';

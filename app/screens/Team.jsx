@@ -1,14 +1,14 @@
 import { ServerHealth } from '../../components/account/ServerHealth';
 import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
-import { ListCard } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
-import { ListRow } from '../../components/ListRow';
-import { QueryFallback } from '../../components/QueryFallback';
-import { Screen } from '../../components/Screen';
-import { ScreenHeader } from '../../components/ScreenHeader';
-import { Section } from '../../components/Section';
-import { getDisplayName } from '../../domain/recap';
+import { Screen } from '../../components/layout/Screen';
+import { ScreenHeader } from '../../components/layout/ScreenHeader';
+import { Section } from '../../components/layout/Section';
+import { ListCard } from '../../components/list/ListCard';
+import { ListRow } from '../../components/list/ListRow';
+import { QueryFallback } from '../../components/status/QueryFallback';
+import { getDisplayName } from '../../domain/users';
 import { useMutation } from '../../hooks/useMutation';
 import { useQuery } from '../../hooks/useQuery';
 import { useFeedback, useWorkspace } from '../../hooks/useStores';
@@ -67,7 +67,7 @@ function TeamSections({ team, onAddPeople }) {
   return (
     <>
       <ServerHealth team={team} />
-      <Section title="People" detail={`${activeUsers.length} active`}>
+      <Section title="People" trailing={`${activeUsers.length} active`}>
         <ListCard>
           <ListRow icon="add" title="Add people" tone="accent" onPress={onAddPeople} />
           {activeUsers.map(renderUser)}

@@ -1,7 +1,7 @@
-import { QueryFallback } from '../../components/QueryFallback';
-import { FormSheet, Sheet } from '../../components/Sheet';
-import { TextField } from '../../components/TextField';
-import { splitPastedList } from '../../domain/pastedList';
+import { TextField } from '../../components/form/TextField';
+import { FormSheet } from '../../components/modal/FormSheet';
+import { Sheet } from '../../components/modal/Sheet';
+import { QueryFallback } from '../../components/status/QueryFallback';
 import { getTextError, TEXT_RULES } from '../../domain/text';
 import { useCloseRoute } from '../../hooks/useCloseRoute';
 import { useForm } from '../../hooks/useForm';
@@ -9,6 +9,7 @@ import { useQuery } from '../../hooks/useQuery';
 import { useClientId } from '../../hooks/useStores';
 import { ApiError } from '../../utils/apiError';
 import { KEYS } from '../../utils/cacheKeys';
+import { splitPastedList } from '../../utils/pastedList';
 import { createTemplate, getTemplateItemsError } from '../../utils/templates';
 
 function TemplateForm({ template }) {

@@ -4,9 +4,9 @@ import { View } from 'react-native';
 import { useMutation } from '../../hooks/useMutation';
 import { useFeedback } from '../../hooks/useStores';
 import { Button } from '../Button';
-import { ListCard } from '../Card';
-import { ListRow } from '../ListRow';
-import { SwitchRow } from '../SwitchRow';
+import { SwitchRow } from '../form/SwitchRow';
+import { ListCard } from '../list/ListCard';
+import { ListRow } from '../list/ListRow';
 import { Text } from '../Text';
 
 function FeedUrl({ url }) {

@@ -1,8 +1,8 @@
 import { formatCount } from '../../domain/text';
 import { formatMediumDate, formatTime } from '../../utils/dates';
 import { joinDetails } from '../../utils/labels';
-import { ListCard } from '../Card';
-import { ListRow } from '../ListRow';
+import { ListCard } from '../list/ListCard';
+import { ListRow } from '../list/ListRow';
 
 const FAILURE_PROPS = { icon: 'alert-circle-outline', tone: 'overdue' };
 

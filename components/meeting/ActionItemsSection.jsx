@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { getRoles, hasPermission } from '../../domain/permissions';
-import { getDisplayName } from '../../domain/recap';
+import { getDisplayName } from '../../domain/users';
 import { useToday } from '../../hooks/useClock';
-import { usePermission } from '../../hooks/useMeeting';
+import { usePermission } from '../../hooks/usePermission';
 import { useWorkspace } from '../../hooks/useStores';
 import { useToggleActionItem } from '../../hooks/useToggleActionItem';
-import { ActionItemRow } from '../ActionItemRow';
-import { ListCard } from '../Card';
-import { ListRow } from '../ListRow';
-import { Section } from '../Section';
+import { Section } from '../layout/Section';
+import { ActionItemRow } from '../list/ActionItemRow';
+import { ListCard } from '../list/ListCard';
+import { ListRow } from '../list/ListRow';
 import { Text } from '../Text';
 
 function MeetingActionItem({ item, occurrenceId, meeting, today }) {
@@ -22,7 +22,7 @@ function MeetingActionItem({ item, occurrenceId, meeting, today }) {
   return (
     <ActionItemRow
       item={item}
-      detail={getDisplayName(item.assignee)}
+      subtitle={getDisplayName(item.assignee)}
       today={today}
       onToggle={hasPermission(roles, 'setActionStatus') ? toggleItem : undefined}
       onPress={hasPermission(roles, 'editActionItems') ? openEditor : undefined}
@@ -41,7 +41,7 @@ export function ActionItemsSection({ occurrenceId, meeting, actionItems, earlier
 
   return (
     <>
-      <Section title="Action items" detail={actionItems.length > 0 && `${openCount} open`}>
+      <Section title="Action items" trailing={actionItems.length > 0 && `${openCount} open`}>
         <ListCard>
           {actionItems.map(renderItem)}
           {canEdit && (

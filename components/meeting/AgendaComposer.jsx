@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { LIMITS } from '../../domain/limits';
 import { useDraft, useStores, useWorkspace } from '../../hooks/useStores';
-import { ItemComposer } from '../ItemComposer';
-import { Chips } from '../RadioGroup';
+import { Chips } from '../form/Chips';
+import { AgendaItemInput } from './AgendaItemInput';
 
 const SCOPE_OPTIONS = [
   { value: false, label: 'This meeting' },
@@ -28,8 +28,7 @@ export function AgendaComposer({ occurrenceId, seriesId, canRepeat, itemCount })
 
   return (
     <View>
-      <ItemComposer
-        label="Add agenda item"
+      <AgendaItemInput
         value={text}
         onChange={(newText) => setText(newText || undefined)}
         onAdd={addItems}

@@ -1,10 +1,10 @@
 import { memo } from 'react';
 import { Pressable, View } from 'react-native';
 import { formatShortDate } from '../../utils/dates';
-import { Divider } from '../Card';
-import { CheckIndicator } from '../Checkbox';
+import { CheckIndicator } from '../form/CheckIndicator';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
+import { Divider } from '../list/Divider';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 

@@ -4,14 +4,16 @@ import { formatCount } from '../../domain/text';
 import { useAgendaActions } from '../../hooks/useAgendaActions';
 import { useCarryOver } from '../../hooks/useCarryOver';
 import { useCurrentMinute } from '../../hooks/useClock';
-import { usePermission } from '../../hooks/useMeeting';
-import { Announcement } from '../Announcement';
+import { usePermission } from '../../hooks/usePermission';
 import { Button } from '../Button';
-import { Card, ListCard } from '../Card';
-import { Section } from '../Section';
+import { Card } from '../Card';
+import { Section } from '../layout/Section';
+import { ListCard } from '../list/ListCard';
+import { Announcement } from '../status/Announcement';
 import { Text } from '../Text';
 import { AgendaComposer } from './AgendaComposer';
-import { AgendaItem, SortableAgenda } from './AgendaList';
+import { AgendaItem } from './AgendaItem';
+import { SortableAgenda } from './SortableAgenda';
 
 /** Enough rows to fill a screen. */
 const INITIAL_ROW_COUNT = 12;
@@ -50,13 +52,13 @@ export function AgendaSection({ detail }) {
   const rows = isComplete ? agenda : agenda.slice(0, INITIAL_ROW_COUNT);
   const doneCount = agenda.filter(({ done }) => done).length;
   const counter = (
-    <Announcement variant="small" tone="muted">
+    <Announcement variant="small" tone="muted" skipsInitialText>
       {agenda.length > 0 ? `${doneCount} of ${agenda.length} covered` : ''}
     </Announcement>
   );
 
   return (
-    <Section title="Agenda" detail={counter}>
+    <Section title="Agenda" trailing={counter}>
       {agenda.length > 0 && <ProgressBar fraction={doneCount / agenda.length} />}
       {canEdit ? (
         <Card>

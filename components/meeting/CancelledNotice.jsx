@@ -1,8 +1,8 @@
-import { usePermission } from '../../hooks/useMeeting';
 import { useMutation } from '../../hooks/useMutation';
+import { usePermission } from '../../hooks/usePermission';
 import { useFeedback } from '../../hooks/useStores';
 import { isUpcoming } from '../../utils/dates';
-import { Notice } from '../Notice';
+import { Notice } from '../status/Notice';
 
 export function CancelledNotice({ detail }) {
   const feedback = useFeedback();

@@ -1,16 +1,16 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { foldText, splitQuery } from '../../domain/fold';
-import { getDisplayName } from '../../domain/recap';
+import { getDisplayName } from '../../domain/users';
 import { useMutation } from '../../hooks/useMutation';
 import { useQuery } from '../../hooks/useQuery';
 import { KEYS } from '../../utils/cacheKeys';
 import { getParticipantSubtitle } from '../../utils/labels';
-import { ListCard } from '../Card';
-import { CheckboxRow } from '../Checkbox';
-import { QueryFallback } from '../QueryFallback';
+import { CheckboxRow } from '../form/CheckboxRow';
+import { TextField } from '../form/TextField';
+import { ListCard } from '../list/ListCard';
+import { QueryFallback } from '../status/QueryFallback';
 import { Text } from '../Text';
-import { TextField } from '../TextField';
 
 function DirectoryRow({ user, meeting, notify }) {
   const isParticipant = meeting.participants.some(({ id }) => id === user.id);

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { Card } from '../Card';
 import { Icon } from '../Icon';
-import { SectionHeader } from '../Section';
+import { SectionHeader } from '../layout/SectionHeader';
 import { Text } from '../Text';
 
 function PreviewLine({ text, detail, ticked }) {

@@ -2,12 +2,12 @@ import { View } from 'react-native';
 import { useMutation } from '../../hooks/useMutation';
 import { joinDetails } from '../../utils/labels';
 import { getPendingInvitations } from '../../utils/meetings';
-import { Announcement } from '../Announcement';
 import { Button } from '../Button';
-import { ListCard } from '../Card';
+import { EMAIL_INPUT_PROPS, TextField } from '../form/TextField';
 import { IconButton } from '../IconButton';
-import { ListRow } from '../ListRow';
-import { EMAIL_INPUT_PROPS, TextField } from '../TextField';
+import { ListCard } from '../list/ListCard';
+import { ListRow } from '../list/ListRow';
+import { Announcement } from '../status/Announcement';
 
 function InvitationRow({ seriesId, invitation: { id, email, mailError } }) {
   const withdrawal = useMutation((api) => api.deleteInvitation(seriesId, id));

@@ -2,9 +2,10 @@ import { View } from 'react-native';
 import { addMonths } from '../../utils/dates';
 import { formatDuration, parseDuration } from '../../utils/duration';
 import { getMonthlyOptions, RECURRENCE_OPTIONS, resolveMonthlyBy } from '../../utils/meetingForm';
-import { DateField } from '../DateField';
-import { Chips, ChipsField } from '../RadioGroup';
-import { TextField } from '../TextField';
+import { Chips } from '../form/Chips';
+import { ChipsField } from '../form/ChipsField';
+import { DateField } from '../form/DateField';
+import { TextField } from '../form/TextField';
 
 const DURATION_OPTIONS = [30, 60, 90, 120].map((value) => ({
   value,

@@ -3,14 +3,14 @@ import dayjs from 'dayjs';
 import { View } from 'react-native';
 import { formatCount } from '../../domain/text';
 import { useLayout } from '../../hooks/useLayout';
-import { usePermission } from '../../hooks/useMeeting';
+import { usePermission } from '../../hooks/usePermission';
 import { formatLongDate, formatMediumDate, formatTimeRange } from '../../utils/dates';
 import { joinDetails } from '../../utils/labels';
 import { getPendingInvitations } from '../../utils/meetings';
 import { Avatar } from '../Avatar';
 import { Button } from '../Button';
 import { IconLabel } from '../IconLabel';
-import { BackButton } from '../ScreenHeader';
+import { BackButton } from '../layout/BackButton';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { MeetingMenuButton } from './MeetingMenuButton';
@@ -52,7 +52,8 @@ function Toolbar({ detail }) {
         startAt={detail.nextStartAt}
         dateFormat={dateFormat}
       />
-      <MeetingMenuButton detail={detail} />
+      {/* The key binds a write in progress to the occurrence that it was started on. */}
+      <MeetingMenuButton key={detail.id} detail={detail} />
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCarryOver } from '../../hooks/useCarryOver';
 import { useDeleteMeeting } from '../../hooks/useDeleteMeeting';
-import { usePermission } from '../../hooks/useMeeting';
+import { usePermission } from '../../hooks/usePermission';
 import { useFeedback } from '../../hooks/useStores';
 import { IconButton } from '../IconButton';
 

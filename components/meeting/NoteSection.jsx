@@ -1,21 +1,26 @@
 import { View } from 'react-native';
 import { useNote } from '../../hooks/useNote';
 import { useDeviceSetting } from '../../hooks/useStores';
-import { Announcement, ErrorText } from '../Announcement';
 import { Button } from '../Button';
 import { Card } from '../Card';
+import { ErrorText } from '../form/ErrorText';
+import { TextBox } from '../form/TextBox';
 import { IconLabel } from '../IconLabel';
-import { Section } from '../Section';
-import { TextBox } from '../TextField';
+import { Section } from '../layout/Section';
+import { Announcement } from '../status/Announcement';
+import { Text } from '../Text';
 
 const PRIVACY_LABEL = <IconLabel icon="lock-closed">Only you can see this</IconLabel>;
 
 export function NoteSection({ occurrenceId, serverNote }) {
-  const { body, error, status, setBody, flush } = useNote(occurrenceId, serverNote);
+  const { body, error, status: saveStatus, setBody, flush } = useNote(occurrenceId, serverNote);
   const [isHidden, setIsHidden] = useDeviceSetting('notesHidden', false);
+  const status = isHidden ? 'Hidden on this device' : saveStatus;
+  // "Saving" is not announced, because it would interrupt the echo of each typed word.
+  const isSaving = status === 'Saving';
 
   return (
-    <Section title="My notes" detail={PRIVACY_LABEL}>
+    <Section title="My notes" trailing={PRIVACY_LABEL}>
       <Card>
         {!isHidden && (
           <TextBox
@@ -41,9 +46,12 @@ export function NoteSection({ occurrenceId, serverNote }) {
             label={isHidden ? 'Show' : 'Hide'}
             onPress={() => setIsHidden(!isHidden)}
           />
-          <Announcement variant="small" tone="muted" className="shrink pl-3">
-            {isHidden ? 'Hidden on this device' : status}
-          </Announcement>
+          <Text variant="small" tone="muted" className="shrink pl-3">
+            {isSaving && status}
+            <Announcement variant="small" tone="muted" skipsInitialText>
+              {isSaving ? '' : status}
+            </Announcement>
+          </Text>
         </View>
       </Card>
     </Section>

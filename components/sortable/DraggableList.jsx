@@ -4,8 +4,8 @@ import { Platform, View } from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { LIMITS } from '../../domain/limits';
+import { moveItem } from '../../utils/collections';
 import { playSelectionHaptic } from '../../utils/haptics';
-import { moveItem } from '../../utils/lists';
 import { useAutoScroll } from './useAutoScroll';
 
 const getKey = (id) => id;

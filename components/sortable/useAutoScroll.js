@@ -2,7 +2,7 @@ import { useContext, useEffect, useRef } from 'react';
 import { Dimensions } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import useLatestCallback from 'use-latest-callback';
-import { PageScrollContext } from '../PageScrollView';
+import { PageScrollContext } from '../layout/PageScrollView';
 
 const EDGE_SIZE = 96;
 const MIN_DRAG_DISTANCE = 12;

@@ -1,4 +1,4 @@
-import { getDisplayName } from '../../domain/recap.js';
+import { getDisplayName } from '../../domain/users.js';
 import { listAllOwnActionItems } from '../actions/actionItems.js';
 import { listOwnNotes } from '../notes/notes.js';
 import { formatDateTime } from '../occurrences/format.js';

@@ -1,4 +1,5 @@
 /** PUT /meetings/:id. Every step sets absolute values, so repeating a request changes nothing. */
+import { SERIES_ONLY_FIELDS } from '../../domain/limits.js';
 import { requireOccurrenceInSeries } from '../access/guards.js';
 import { ValidationError } from '../api/errors.js';
 import { findOccurrence, hasStarted, saveOccurrence } from '../occurrences/occurrences.js';
@@ -14,8 +15,6 @@ import {
   storeOccurrencesThrough,
 } from './recurrence.js';
 import { assertValidMonthlyBy } from './validation.js';
-
-const SERIES_ONLY_FIELDS = ['recurrence', 'monthlyBy', 'recurrenceUntil'];
 
 const isChanged = (newValue, oldValue) => newValue !== undefined && newValue !== oldValue;
 

@@ -1,5 +1,6 @@
 /** The text of each notice, as a document for domain/document.js. `context.user` is the actor. */
-import { formatDate, formatDueDate, getDisplayName } from '../../domain/recap.js';
+import { formatDate, formatDueDate } from '../../domain/recap.js';
+import { getDisplayName } from '../../domain/users.js';
 import { formatDateTime, formatRecurrence } from '../occurrences/format.js';
 import { toLocalDate } from '../occurrences/timeZones.js';
 import { getActionItemsLink, getHomeLink, getOccurrenceLink } from '../web/links.js';

@@ -1,5 +1,6 @@
 import { hash } from 'node:crypto';
-import { buildRecapDocument, getDisplayName } from '../../domain/recap.js';
+import { buildRecapDocument } from '../../domain/recap.js';
+import { getDisplayName } from '../../domain/users.js';
 import { enqueueMail } from '../mail/outbox.js';
 import { MINUTE_MS } from '../time.js';
 import { getOccurrenceLink } from '../web/links.js';

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { getDisplayName } from '../../domain/recap.js';
+import { getDisplayName } from '../../domain/users.js';
 
 export const USER_COLUMNS = 'users.id, users.email, users.displayName, users.active';
 

@@ -107,7 +107,7 @@ test.describe('saving a new meeting', () => {
   });
 });
 
-test('inviting and searching say that they are offline', async ({
+test('an invitation made offline keeps its address', async ({
   page,
   context,
   consoleMonitor,
@@ -122,10 +122,14 @@ test('inviting and searching say that they are offline', async ({
   await pressButton(page, 'Invite');
   await expect(page.getByRole('alert')).toHaveText("You're offline");
   await expect(getField(page, 'Invite by email')).toHaveValue('olive@example.org');
+});
 
-  await pressButton(page, 'Close');
-  await chooseOption(page, 'Discard');
+test('searching says that it is offline', async ({ page, context, consoleMonitor, ruth }) => {
+  consoleMonitor.allowErrors(NETWORK_FAILURE);
+  await openApp(page, ruth);
   await openTab(page, 'Search');
+  await context.setOffline(true);
+
   await getSearchField(page).fill('staff');
   await expect(getHeading(page, 'Search needs a connection')).toBeVisible();
   await expect(getText(page, "You're offline")).toBeVisible();

@@ -34,17 +34,24 @@ test('M2 carry-over skips a cancelled week', async ({ page, ruth }) => {
   await expectAgenda(page, ['Roof']);
 });
 
-test('an outcome is labelled as shared, and search opens its date', async ({ page, ruth }) => {
-  const meeting = await ruth.createMeeting({ recurrence: 'weekly' });
-  await ruth.addAgendaItems(meeting, ['Roof'], { repeats: true });
-  const nextWeek = await ruth.getNextOccurrence(meeting);
-  await openApp(page, ruth, nextWeek.path);
+test('an outcome is labelled as shared', async ({ page, ruth }) => {
+  const meeting = await ruth.createMeeting({ agenda: ['Roof'] });
+  await openApp(page, ruth, meeting.path);
   await waitForDragHandles(page);
 
   await chooseFromRowMenu(page, 'Roof', 'Add outcome');
   await getField(page, 'What was decided?').fill('Get three quotes');
   await pressButton(page, 'Save');
   await expect(getSection(page, 'Agenda')).toContainText('Everyone in the meeting can see this');
+});
+
+test('a search hit for an outcome opens its occurrence', async ({ page, ruth }) => {
+  const meeting = await ruth.createMeeting({ recurrence: 'weekly' });
+  const [item] = await ruth.addAgendaItems(meeting, ['Roof'], { repeats: true });
+  const nextWeek = await ruth.getNextOccurrence(meeting);
+  const route = `/occurrences/${nextWeek.occurrenceId}/agenda/${item.id}/outcome`;
+  await ruth.request('PUT', route, { text: 'Get three quotes' });
+  await openApp(page, ruth);
 
   await openTab(page, 'Search');
   await getSearchField(page).fill('quotes');

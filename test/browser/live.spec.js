@@ -15,32 +15,39 @@ import {
   readStorage,
 } from './support/screens.js';
 
-test('a tick, new item, reorder and move appear in another participant’s browser', async ({
-  page,
-  createDevice,
-  ruth,
-  sam,
-}) => {
-  const meeting = await ruth.createMeeting({ agenda: ['Rota'], participants: [sam] });
-  const samPage = await createDevice();
-  await openApp(samPage, sam, meeting.path);
-  await openApp(page, ruth, meeting.path);
-  await expectAgenda(samPage, ['Rota']);
-  await waitForDragHandles(page);
+test.describe('another participant’s browser shows', () => {
+  let samPage;
 
-  await getCheckbox(page, 'Rota').click();
-  await expect(getCheckbox(samPage, 'Rota')).toBeChecked();
+  test.beforeEach(async ({ page, createDevice, ruth, sam }) => {
+    const meeting = await ruth.createMeeting({ agenda: ['Rota', 'Roof'], participants: [sam] });
+    samPage = await createDevice();
+    await openApp(samPage, sam, meeting.path);
+    await openApp(page, ruth, meeting.path);
+    await expectAgenda(samPage, ['Rota', 'Roof']);
+    await waitForDragHandles(page);
+  });
 
-  await getField(page, 'Add agenda item').pressSequentially('Roof\n');
-  await expectAgenda(samPage, ['Rota', 'Roof']);
+  test('a tick', async ({ page }) => {
+    await getCheckbox(page, 'Rota').click();
+    await expect(getCheckbox(samPage, 'Rota')).toBeChecked();
+  });
 
-  await chooseFromRowMenu(page, 'Roof', 'Move up');
-  await expectAgenda(samPage, ['Roof', 'Rota']);
+  test('a new item', async ({ page }) => {
+    await getField(page, 'Add agenda item').pressSequentially('Fair\n');
+    await expectAgenda(samPage, ['Rota', 'Roof', 'Fair']);
+  });
 
-  await chooseFromMeetingMenu(page, 'Edit');
-  await getField(page, 'Start time').fill('14:00');
-  await pressButton(page, 'Save');
-  await expect(getText(samPage, /2:00–3:00 PM/)).toBeVisible();
+  test('a reorder', async ({ page }) => {
+    await chooseFromRowMenu(page, 'Roof', 'Move up');
+    await expectAgenda(samPage, ['Roof', 'Rota']);
+  });
+
+  test('a move', async ({ page }) => {
+    await chooseFromMeetingMenu(page, 'Edit');
+    await getField(page, 'Start time').fill('14:00');
+    await pressButton(page, 'Save');
+    await expect(getText(samPage, /2:00–3:00 PM/)).toBeVisible();
+  });
 });
 
 test('a live update does not disturb typing', async ({ page, ruth, sam }) => {

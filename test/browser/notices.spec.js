@@ -26,15 +26,7 @@ test('a person who is added from the directory is emailed', async ({ page, smtp,
   expect(mail.text).toContain(ruth.origin + meeting.path);
 });
 
-test('an assignment, a move and a deletion each send one mail', async ({
-  page,
-  consoleMonitor,
-  smtp,
-  ruth,
-  sam,
-}) => {
-  consoleMonitor.allowErrors(getStatusPattern(404));
-  const getNextSubject = async () => (await smtp.waitForMail(sam.user.email)).subject;
+test('an assignment is emailed', async ({ page, smtp, ruth, sam }) => {
   const meeting = await ruth.createMeeting({ participants: [sam] });
   await openApp(page, ruth, `${meeting.path}/action-item`);
 
@@ -42,18 +34,32 @@ test('an assignment, a move and a deletion each send one mail', async ({
   await getRadio(page, 'Sam Lee').click();
   await expect(getNotifyCheckbox(page)).toBeInViewport();
   await pressButton(page, 'Save');
-  expect(await getNextSubject()).toBe('Action item: Book the hall');
 
-  await chooseFromMeetingMenu(page, 'Edit');
+  expect((await smtp.waitForMail(sam.user.email)).subject).toBe('Action item: Book the hall');
+});
+
+test('a move is emailed', async ({ page, smtp, ruth, sam }) => {
+  const meeting = await ruth.createMeeting({ participants: [sam] });
+  await openApp(page, ruth, `${meeting.path}/edit`);
+
   await getField(page, 'Date').fill('2027-03-16');
   await expect(getNotifyCheckbox(page)).toBeInViewport();
   await pressButton(page, 'Save');
-  expect(await getNextSubject()).toBe('Moved: Staff meeting, Tuesday 16 March 2027, 10:00 AM CDT');
+
+  const { subject } = await smtp.waitForMail(sam.user.email);
+  expect(subject).toBe('Moved: Staff meeting, Tuesday 16 March 2027, 10:00 AM CDT');
+});
+
+test('a deletion is emailed', async ({ page, consoleMonitor, smtp, ruth, sam }) => {
+  consoleMonitor.allowErrors(getStatusPattern(404));
+  const meeting = await ruth.createMeeting({ participants: [sam] });
+  await openApp(page, ruth, meeting.path);
 
   await chooseFromMeetingMenu(page, 'Delete');
   await expect(getNotifyCheckbox(page)).toBeInViewport();
   await chooseOption(page, 'Delete');
-  expect(await getNextSubject()).toMatch(/^Cancelled: Staff meeting/);
+
+  expect((await smtp.waitForMail(sam.user.email)).subject).toMatch(/^Cancelled: Staff meeting/);
 });
 
 test('unticking "Email them" sends no mail', async ({ page, smtp, ruth, sam }) => {

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
-import { splitPastedList } from '../../domain/pastedList.js';
+import { splitPastedList } from '../../utils/pastedList.js';
 
 describe('splitPastedList removes the markers of', () => {
   const cases = [
@@ -34,6 +34,8 @@ describe('splitPastedList keeps the whole title', () => {
     '9:00 Coffee',
     '1 Corinthians 13',
     "J. Smith's report",
+    'p. 14 of the report',
+    'c. 1900 window',
     '-5% on heating',
     '[Draft] Safeguarding policy',
     '👨‍👩‍👧 Family service',
@@ -45,4 +47,8 @@ describe('splitPastedList keeps the whole title', () => {
 
 test('splitPastedList keeps a number that follows the list number', () => {
   assert.deepEqual(splitPastedList('1. 2027 budget'), ['2027 budget']);
+});
+
+test('splitPastedList leaves verbatimLines unchanged', () => {
+  assert.deepEqual(splitPastedList('1. Kings\n- Budget', ['1. Kings']), ['1. Kings', 'Budget']);
 });

@@ -17,6 +17,7 @@ import {
   startPhone,
   typeText,
 } from '../support/phone';
+import { advanceTime } from '../support/time';
 
 let phone;
 
@@ -103,6 +104,41 @@ describe('while signed in', () => {
     await press('Download my notes');
     const [uri] = shareAsync.mock.lastCall;
     expect(await new File(uri).text()).toContain('Visit Mrs Okafor');
+  });
+
+  test('signing out deletes the shared file', async () => {
+    await press('Account');
+    await press('Download my notes');
+    await press('Sign out');
+    const [uri] = shareAsync.mock.lastCall;
+    expect(new File(uri).exists).toBe(false);
+  });
+
+  test('a reinstall ignores the token that the keychain kept', async () => {
+    await AsyncStorage.clear();
+    await phone.restartApp();
+    expectHeading('Sign in');
+  });
+
+  test('signing out does not wait for a slow request', async () => {
+    await openMeeting();
+    phone.network.setFaults(() => ({ delayMs: 14_000 }));
+    await typeText('My notes', 'Visit Mrs Okafor');
+    await press('Back');
+    await press('Account');
+    await press('Sign out');
+    await advanceTime(1000);
+    expectHeading('1 change not sent yet');
+  });
+
+  test('a restored new meeting keeps the date that it was started with', async () => {
+    await press('New meeting');
+    await typeText('Title', 'Choir');
+    jest.setSystemTime(new Date('2027-03-05T07:00'));
+    await phone.restartApp();
+    await press('New meeting');
+    await press('Save');
+    expectText(/^Tue 2 Mar/);
   });
 
   test('signing out empties the secure store and the cache', async () => {

@@ -93,7 +93,7 @@ describe('on a full device', () => {
     });
 
     test('the user is told to keep the app open', () => {
-      expect(client.getFeedback().error.message).toMatch('out of storage');
+      expect(client.getFeedback().isStorageFull).toBe(true);
     });
 
     test('the change is sent from memory', async () => {

@@ -35,7 +35,7 @@ function createNetwork(server, sockets) {
   let isOnline = true;
   let getFault = () => null;
 
-  async function adapter({ method, url, params, data, headers, timeout, timeoutErrorMessage }) {
+  async function adapter({ method, url, params, data, headers, timeout }) {
     const token = headers.Authorization?.replace('Bearer ', '');
     const request = { method, path: url, query: params, body: data && JSON.parse(data), token };
     requests.push(request);
@@ -43,7 +43,7 @@ function createNetwork(server, sockets) {
     const fault = (isOnline ? getFault(request) : FAULTS.dropRequest) || {};
     const response = fault.isDropped ? null : (fault.response ?? server.handleRequest(request));
     if (fault.delayMs) await sleep(Math.min(fault.delayMs, timeout));
-    if (fault.delayMs >= timeout) throw new Error(timeoutErrorMessage);
+    if (fault.delayMs >= timeout) throw Object.assign(new Error('timeout'), { code: 'ETIMEDOUT' });
     if (fault.isDropped || fault.isResponseLost) throw new Error('Network Error');
     const responseHeaders = mapKeys(response.headers, (value, name) => name.toLowerCase());
     return { status: response.status, headers: responseHeaders, data: response.body };

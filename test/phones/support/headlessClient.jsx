@@ -4,7 +4,7 @@ import mapValues from 'lodash/mapValues';
 import { useStore } from 'zustand';
 import { WorkspaceProvider } from '../../../app/WorkspaceProvider';
 import { createStores, StoresContext } from '../../../context/stores';
-import { useDetail } from '../../../hooks/useMeeting';
+import { useDetail } from '../../../hooks/useDetail';
 import { useNote } from '../../../hooks/useNote';
 import { useQuery } from '../../../hooks/useQuery';
 import { KEYS } from '../../../utils/cacheKeys';

@@ -2,7 +2,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import * as SecureStore from 'expo-secure-store';
 import { AppState, DeviceEventEmitter, NativeModules, Platform } from 'react-native';
 import { App } from '../../../app/App';
 import { createStores } from '../../../context/stores';
@@ -29,7 +28,7 @@ function emitLayoutEvents() {
 }
 
 /** Lets requests, effects and the renders that they cause finish. */
-export async function settle() {
+export async function waitForRender() {
   for (let frame = 0; frame < 3; frame += 1) {
     act(emitLayoutEvents);
     await advanceTime(FRAME_MS);
@@ -42,13 +41,12 @@ export async function startPhone({ isSignedIn = true } = {}) {
   const network = scenario.backend.createNetwork();
   const { token, user } = scenario.ruth;
   await AsyncStorage.clear();
-  if (isSignedIn) await SecureStore.setItemAsync('session', JSON.stringify({ token, user }));
-  else await SecureStore.deleteItemAsync('session');
+  if (isSignedIn) await device.secureStorage.setItem('session', JSON.stringify({ token, user }));
 
   async function launchApp() {
     render(<App stores={createStores({ device, createApi: network.createApi })} />);
     await advanceTime(FRAME_MS);
-    await settle();
+    await waitForRender();
   }
   await launchApp();
 
@@ -63,14 +61,14 @@ export async function startPhone({ isSignedIn = true } = {}) {
       const [listener] = NetInfo.addEventListener.mock.lastCall;
       network.setOnline(isConnected);
       act(() => void listener({ isConnected }));
-      await settle();
+      await waitForRender();
     },
   };
 }
 
 export async function press(name, role = 'button') {
   fireEvent.press(screen.getByRole(role, { name }));
-  await settle();
+  await waitForRender();
 }
 
 export const getInput = (label) =>
@@ -78,18 +76,18 @@ export const getInput = (label) =>
 
 export async function typeText(label, text) {
   fireEvent.changeText(getInput(label), text);
-  await settle();
+  await waitForRender();
 }
 
 export async function pressReturn(label) {
   fireEvent(getInput(label), 'submitEditing');
-  await settle();
+  await waitForRender();
 }
 
 /** Opens today's occurrence of the scenario's meeting from Today. */
 export async function openMeeting() {
   fireEvent.press(screen.getAllByText('Staff meeting')[0]);
-  await settle();
+  await waitForRender();
 }
 
 export async function chooseFromMeetingMenu(choice) {
@@ -102,7 +100,7 @@ export async function signIn(backend, email) {
   await press('Email me a code');
   await typeText('Code', backend.getLastCode());
   await press('Sign in');
-  await settle();
+  await waitForRender();
 }
 
 /** Selects `localDateTime` in the native picker of the field `label`. */
@@ -116,17 +114,17 @@ export async function pickDateTime(label, localDateTime) {
   // An empty field is a button that reveals the picker.
   if (screen.queryByRole('button', { name: label })) await press(label);
   fireEvent(screen.getByLabelText(label), 'change', { nativeEvent: { timestamp } });
-  await settle();
+  await waitForRender();
 }
 
 export async function setAppState(appState) {
   act(() => AppState.emitChange(appState));
-  await settle();
+  await waitForRender();
 }
 
 export async function pressAndroidBack() {
   act(() => DeviceEventEmitter.emit('hardwareBackPress'));
-  await settle();
+  await waitForRender();
 }
 
 export const expectText = (text) => expect(screen.getByText(text)).toBeOnTheScreen();
