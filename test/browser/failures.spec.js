@@ -2,7 +2,6 @@ import { getStatusPattern, NETWORK_FAILURE } from './support/consoleMonitor.js';
 import { expect, test } from './support/fixtures.js';
 import { delayNextResponse, dropNextResponse, replaceNextResponse } from './support/network.js';
 import {
-  chooseOption,
   getButton,
   getField,
   getHeading,
