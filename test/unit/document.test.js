@@ -17,7 +17,12 @@ const detail = {
     { title: 'Rota', done: false, outcome: '', carriedTo: { occurrenceId: 'next' } },
   ],
   actionItems: [
-    { title: 'Book it', assignee: { id: 'new' }, dueDate: '2027-03-31', status: 'open' },
+    {
+      title: 'Book it',
+      assignee: { id: 'new', email: 'new@example.org' },
+      dueDate: '2027-03-31',
+      status: 'open',
+    },
   ],
   earlierActionItems: [
     {
