@@ -56,3 +56,13 @@ dialog::backdrop {
   cursor: grab;
   touch-action: none !important;
 }
+
+/*
+ * The navigators hide inactive screens with display: none. There Legend List measures every row as
+ * 0 px and mounts rows without end. This hides them equally, but keeps their layout.
+ */
+#root div[style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+  content-visibility: hidden;
+}
