@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useDeferredValue } from 'react';
+import { useState } from 'react';
 import useSWR from 'swr';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
@@ -9,10 +9,13 @@ import { useWorkspace } from './useStores';
 // useNote reads note changes itself, so that a keystroke re-renders only the note field.
 const selectNonNoteChanges = ({ pending }) => pending.filter(({ type }) => type !== 'note');
 
-/** An unfocused screen stays mounted. Its `value` is deferred, so it never delays the focused one. */
-function useDeferredWhileUnfocused(value) {
-  const deferredValue = useDeferredValue(value);
-  return useIsFocused() ? value : deferredValue;
+/** An unfocused screen stays mounted. It keeps its last `data`, so it never delays the focused one. */
+function useFrozenWhileUnfocused(data) {
+  const isFocused = useIsFocused();
+  const [snapshot, setSnapshot] = useState(null);
+  if (isFocused && snapshot) setSnapshot(null);
+  if (!isFocused && !snapshot) setSnapshot({ data });
+  return snapshot?.data ?? data;
 }
 
 /** Reads `key` (see utils/cacheKeys.js) cache first, with the queued changes applied. */
@@ -22,5 +25,5 @@ export function useQuery(key, swrOptions) {
   const changes = useStore(queue, useShallow(selectNonNoteChanges));
   // With `keepPreviousData`, swr returns the previous key's data even for a null `key`.
   const data = key ? applyChanges(key, cachedData, changes, { cache, userId }) : undefined;
-  return { data: useDeferredWhileUnfocused(data), error, refetch: () => mutate() };
+  return { data: useFrozenWhileUnfocused(data), error, refetch: () => mutate() };
 }

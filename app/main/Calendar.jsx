@@ -32,18 +32,40 @@ function DayList({ query, day, now }) {
   ));
 }
 
-export function Calendar() {
-  const now = useCurrentMinute();
-  const today = toDay(now);
-  // Null follows today, also past midnight.
-  const [pickedDay, setPickedDay] = useState(null);
-  const selectedDay = pickedDay ?? today;
-  const month = toMonth(selectedDay);
-  const query = useQuery(getMonthKey(month));
+function MonthView({ selectedDay, now, onSelect }) {
+  const query = useQuery(getMonthKey(toMonth(selectedDay)));
   const meetingCounts = countBy(
     query.data?.filter(({ cancelled }) => !cancelled),
     ({ startAt }) => toDay(startAt),
   );
+
+  return (
+    <View className="lg:flex-row lg:items-start lg:gap-8">
+      <View className="lg:flex-1">
+        <MonthGrid
+          month={toMonth(selectedDay)}
+          meetingCounts={meetingCounts}
+          selectedDay={selectedDay}
+          today={toDay(now)}
+          onSelect={onSelect}
+        />
+      </View>
+      <View className="lg:-mt-6 lg:flex-1">
+        <Section title={formatLongDate(selectedDay)}>
+          <DayList query={query} day={selectedDay} now={now} />
+        </Section>
+      </View>
+    </View>
+  );
+}
+
+export function Calendar() {
+  const now = useCurrentMinute();
+  // Null follows today, also past midnight.
+  const [pickedDay, setPickedDay] = useState(null);
+  const today = toDay(now);
+  const selectedDay = pickedDay ?? today;
+  const month = toMonth(selectedDay);
 
   function changeMonth(offset) {
     const firstDay = addMonths(`${month}-01`, offset);
@@ -60,16 +82,7 @@ export function Calendar() {
 
   return (
     <Screen isWide header={header} floatingButton={<NewMeetingButton day={selectedDay} />}>
-      <View className="lg:flex-row lg:items-start lg:gap-8">
-        <View className="lg:flex-1">
-          <MonthGrid {...{ month, meetingCounts, selectedDay, today }} onSelect={setPickedDay} />
-        </View>
-        <View className="lg:-mt-6 lg:flex-1">
-          <Section title={formatLongDate(selectedDay)}>
-            <DayList query={query} day={selectedDay} now={now} />
-          </Section>
-        </View>
-      </View>
+      <MonthView selectedDay={selectedDay} now={now} onSelect={setPickedDay} />
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import { Fragment, useEffect } from 'react';
+import { Fragment, useDeferredValue, useEffect } from 'react';
 import { View } from 'react-native';
 import { Screen } from '../../components/layout/Screen';
 import { ActionItemsSection } from '../../components/meeting/ActionItemsSection';
@@ -12,18 +12,22 @@ import { useLayout } from '../../hooks/useLayout';
 
 function MeetingSections({ detail }) {
   const { hasTwoColumns } = useLayout();
+  // The first paint has only the top of the screen. The rest renders in the background.
+  const isFirstPaint = useDeferredValue(false, true);
   const noteSection = <NoteSection occurrenceId={detail.id} serverNote={detail.note} />;
   return (
     <View className="flex-row gap-8">
       <View className="flex-[3]">
-        <AgendaSection detail={detail} />
-        {!hasTwoColumns && noteSection}
-        <ActionItemsSection
-          occurrenceId={detail.id}
-          meeting={detail.meeting}
-          actionItems={detail.actionItems}
-          earlierActionItems={detail.earlierActionItems}
-        />
+        <AgendaSection detail={detail} isFirstPaint={isFirstPaint} />
+        {!hasTwoColumns && !isFirstPaint && noteSection}
+        {!isFirstPaint && (
+          <ActionItemsSection
+            occurrenceId={detail.id}
+            meeting={detail.meeting}
+            actionItems={detail.actionItems}
+            earlierActionItems={detail.earlierActionItems}
+          />
+        )}
       </View>
       {hasTwoColumns && <View className="flex-[2]">{noteSection}</View>}
     </View>

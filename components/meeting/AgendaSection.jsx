@@ -1,4 +1,3 @@
-import { useDeferredValue } from 'react';
 import { View } from 'react-native';
 import { formatCount } from '../../domain/text';
 import { useAgendaActions } from '../../hooks/useAgendaActions';
@@ -16,7 +15,7 @@ import { AgendaItem } from './AgendaItem';
 import { SortableAgenda } from './SortableAgenda';
 
 /** Enough rows to fill a screen. */
-const INITIAL_ROW_COUNT = 12;
+const INITIAL_ROW_COUNT = 11;
 
 function ProgressBar({ fraction }) {
   return (
@@ -43,13 +42,12 @@ function CarryOverButton({ detail }) {
   );
 }
 
-export function AgendaSection({ detail }) {
+/** With `isFirstPaint`, it renders only the first rows, without dragging. */
+export function AgendaSection({ detail, isFirstPaint }) {
   const { agenda } = detail;
   const canEdit = usePermission(detail.meeting, 'editAgenda');
   const actions = useAgendaActions(detail);
-  // The first paint has only the visible rows, without dragging. The rest renders in the background.
-  const isComplete = useDeferredValue(true, false);
-  const rows = isComplete ? agenda : agenda.slice(0, INITIAL_ROW_COUNT);
+  const rowCount = isFirstPaint ? INITIAL_ROW_COUNT : agenda.length;
   const doneCount = agenda.filter(({ done }) => done).length;
   const counter = (
     <Announcement variant="small" tone="muted" skipsInitialText>
@@ -63,7 +61,12 @@ export function AgendaSection({ detail }) {
       {canEdit ? (
         <Card>
           {agenda.length > 0 && (
-            <SortableAgenda agenda={rows} actions={actions} isDraggable={isComplete} />
+            <SortableAgenda
+              agenda={agenda}
+              rowCount={rowCount}
+              actions={actions}
+              isDraggable={!isFirstPaint}
+            />
           )}
           <AgendaComposer
             occurrenceId={detail.id}
@@ -74,7 +77,7 @@ export function AgendaSection({ detail }) {
         </Card>
       ) : (
         <ListCard>
-          {rows.map((item) => (
+          {agenda.slice(0, rowCount).map((item) => (
             <AgendaItem key={item.id} item={item} onToggle={actions.toggleItem} />
           ))}
           {agenda.length === 0 && (

@@ -1,13 +1,15 @@
-import { createContext, useContext } from 'react';
+import keyBy from 'lodash/keyBy';
+import { createContext, useContext, useLayoutEffect, useState } from 'react';
+import { createStore, useStore } from 'zustand';
 import { SortableList } from '../sortable/SortableList';
 import { AgendaItem } from './AgendaItem';
 
-// Rows read their item from a context, so that a tick does not re-render the sortable list.
+// Each row selects its item from a store, so that a tick re-renders only that row.
 const AgendaContext = createContext(null);
 
 function SortableAgendaItem({ itemId, isDragging, onDragStart }) {
-  const { agenda, actions } = useContext(AgendaContext);
-  const item = agenda.find(({ id }) => id === itemId);
+  const { itemStore, actions } = useContext(AgendaContext);
+  const item = useStore(itemStore, (itemsById) => itemsById[itemId]);
   // The list keeps its ids during a drag, even if a live update deletes an item.
   if (!item) return null;
   return (
@@ -25,13 +27,15 @@ const renderItem = ({ item, drag, isActive }) => (
   <SortableAgendaItem key={item} itemId={item} isDragging={isActive} onDragStart={drag} />
 );
 
-/** The organiser's agenda rows. `actions` is from useAgendaActions. */
-export function SortableAgenda({ agenda, actions, isDraggable }) {
+/** The first `rowCount` rows of the organiser's agenda. `actions` is from useAgendaActions. */
+export function SortableAgenda({ agenda, rowCount, actions, isDraggable }) {
+  const [itemStore] = useState(() => createStore(() => keyBy(agenda, 'id')));
+  useLayoutEffect(() => itemStore.setState(keyBy(agenda, 'id'), true), [itemStore, agenda]);
   const layoutKey = agenda.map(({ title, outcome, carriedTo }) => [title, outcome, !carriedTo]);
   return (
-    <AgendaContext value={{ agenda, actions }}>
+    <AgendaContext value={{ itemStore, actions }}>
       <SortableList
-        ids={agenda.map(({ id }) => id)}
+        ids={agenda.slice(0, rowCount).map(({ id }) => id)}
         isDraggable={isDraggable}
         layoutKey={layoutKey.join()}
         renderItem={renderItem}

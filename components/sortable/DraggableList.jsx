@@ -9,6 +9,8 @@ import { playSelectionHaptic } from '../../utils/haptics';
 import { useAutoScroll } from './useAutoScroll';
 
 const getKey = (id) => id;
+// A browser lays out every child of a flex container again when one of them changes.
+const CONTENT_STYLE = Platform.select({ web: { display: 'block' } });
 const RELEASE_TIMEOUT_MS = 100;
 const DROP_SPRING = { damping: 40, mass: 0.3, stiffness: 700, overshootClamping: true };
 
@@ -91,6 +93,7 @@ export function DraggableList({ ids, layoutKey, renderItem, onReorder }) {
           data={data}
           keyExtractor={getKey}
           renderItem={renderItem}
+          contentContainerStyle={CONTENT_STYLE}
           scrollEnabled={false}
           keyboardShouldPersistTaps="handled"
           initialNumToRender={LIMITS.agendaItems}
