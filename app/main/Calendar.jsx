@@ -40,8 +40,8 @@ function MonthView({ selectedDay, now, onSelect }) {
   );
 
   return (
-    <View className="lg:flex-row lg:items-start lg:gap-8">
-      <View className="lg:flex-1">
+    <View className="lg:flex-row lg:flex-wrap lg:items-start lg:gap-8">
+      <View className="lg:shrink lg:grow lg:basis-[19rem]">
         <MonthGrid
           month={toMonth(selectedDay)}
           meetingCounts={meetingCounts}
@@ -50,7 +50,7 @@ function MonthView({ selectedDay, now, onSelect }) {
           onSelect={onSelect}
         />
       </View>
-      <View className="lg:-mt-6 lg:flex-1">
+      <View className="lg:-mt-6 lg:shrink lg:grow lg:basis-[19rem]">
         <Section title={formatLongDate(selectedDay)}>
           <DayList query={query} day={selectedDay} now={now} />
         </Section>

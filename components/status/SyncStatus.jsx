@@ -51,7 +51,8 @@ function UnsentChangeNotice({ change }) {
 
   return (
     <Notice
-      isError
+      icon="alert-circle-outline"
+      isError={Boolean(change.error)}
       message={`${getLabel(change)} was not saved. ${change.error ?? 'It is too long.'}`}
       action={getText && { label: 'Copy text', onPress: copyText }}
       onDismiss={dismissChange}
