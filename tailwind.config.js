@@ -12,6 +12,8 @@ const spacing = Object.fromEntries(
 export default {
   content: ['./app/**/*.jsx', './components/**/*.{js,jsx}'],
   presets: [nativewind],
+  // No class uses dark:, but with 'media' NativeWind throws in the web development build.
+  darkMode: 'class',
   theme: {
     // Each colour is a variable that follows the system's theme, so no class needs a dark: variant.
     colors: {

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { LIMITS } from '../../domain/limits';
 import { useDraft, useStores, useWorkspace } from '../../hooks/useStores';
 import { Chips } from '../form/Chips';
+import { Text } from '../Text';
 import { AgendaItemInput } from './AgendaItemInput';
 
 const SCOPE_OPTIONS = [
@@ -35,7 +36,10 @@ export function AgendaComposer({ occurrenceId, seriesId, canRepeat, itemCount })
         onFocus={() => setWasFocused(true)}
       />
       {canRepeat && (wasFocused || text !== '') && (
-        <View className="px-4 pb-3 pt-1">
+        <View className="flex-row flex-wrap items-center gap-2 px-4 pb-3 pt-1">
+          <Text variant="small" tone="muted">
+            Add to
+          </Text>
           <Chips label="Add to" options={SCOPE_OPTIONS} value={repeats} onChange={setRepeats} />
         </View>
       )}
