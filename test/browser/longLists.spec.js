@@ -1,3 +1,4 @@
+import { waitForDragHandles } from './support/drag.js';
 import { expect, test } from './support/fixtures.js';
 import { getCheckbox, getRow, getText, openApp, pressButton } from './support/screens.js';
 
@@ -13,6 +14,7 @@ test('a long Today list updates while a meeting hides it', async ({ page, ruth }
   const meeting = await ruth.createMeeting({ startAt: '2027-03-09T09:00-06:00', agenda: ['Rota'] });
   await openApp(page, ruth);
   await getRow(page, 'Staff meeting').click();
+  await waitForDragHandles(page);
 
   await getCheckbox(page, 'Rota').click();
   await expect.poll(() => ruth.getTickedTitles(meeting)).toEqual(['Rota']);
